@@ -1,0 +1,3 @@
+import type { offline as french } from '../fr/offline';
+
+export const offline: typeof french = {};

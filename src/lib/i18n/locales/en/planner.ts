@@ -1,0 +1,3 @@
+import type { planner as french } from '../fr/planner';
+
+export const planner: typeof french = {};

@@ -1,0 +1,3 @@
+import type { recording as french } from '../fr/recording';
+
+export const recording: typeof french = {};

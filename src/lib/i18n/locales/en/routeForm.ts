@@ -1,0 +1,3 @@
+import type { routeForm as french } from '../fr/routeForm';
+
+export const routeForm: typeof french = {};

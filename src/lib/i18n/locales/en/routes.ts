@@ -1,0 +1,3 @@
+import type { routes as french } from '../fr/routes';
+
+export const routes: typeof french = {};

@@ -1,0 +1,3 @@
+import type { sharing as french } from '../fr/sharing';
+
+export const sharing: typeof french = {};

@@ -1,0 +1,3 @@
+import type { summary as french } from '../fr/summary';
+
+export const summary: typeof french = {};

@@ -1,0 +1,3 @@
+import type { terrain as french } from '../fr/terrain';
+
+export const terrain: typeof french = {};

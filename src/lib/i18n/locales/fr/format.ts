@@ -1,0 +1,35 @@
+export const format = {
+  decimalSeparator: ',',
+  groupSeparator: ' ',
+  percent: '{{value}} %',
+  climb: 'D+ {{elevation}}',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}}',
+  sizeUnits: { kilobyte: 'Ko', megabyte: 'Mo', gigabyte: 'Go' },
+  /** date-fns patterns. In French, `do` writes « 1er » and then plain numbers. */
+  datePatterns: {
+    date: 'do MMM yyyy',
+    dayAndMonth: 'do MMM',
+    weekdayAndDate: 'EEEE do MMMM',
+    timeOfDay: "H 'h' mm",
+  },
+  relative: {
+    now: 'à l’instant',
+    minutes: 'il y a {{count}} min',
+    hours: 'il y a {{count}} h',
+    yesterday: 'hier',
+    days: 'il y a {{count}} jours',
+    date: 'le {{date}}',
+  },
+  directions: {
+    north: 'au nord',
+    northEast: 'au nord-est',
+    east: 'à l’est',
+    southEast: 'au sud-est',
+    south: 'au sud',
+    southWest: 'au sud-ouest',
+    west: 'à l’ouest',
+    northWest: 'au nord-ouest',
+  },
+};
