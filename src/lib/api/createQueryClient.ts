@@ -1,0 +1,18 @@
+import { QueryClient } from '@tanstack/react-query';
+
+const STALE_TIME_MS = 30_000;
+
+/** Queries fail at once instead of pausing or retrying, so that screens can say why. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

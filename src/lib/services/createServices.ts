@@ -1,0 +1,105 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createApiClient } from '@/lib/api/client';
+import { createQueryClient } from '@/lib/api/createQueryClient';
+import type { ApiError } from '@/lib/api/errors';
+import { createTaskQueue } from '@/lib/async/createTaskQueue';
+import { createSession, type Credentials, type SignOutReason } from '@/lib/auth/session';
+import { reportError } from '@/lib/errors/reportError';
+import { i18n } from '@/lib/i18n/i18n';
+import { createNetwork } from '@/lib/network/network';
+import { createPreferences } from '@/lib/preferences/preferences';
+import { STORAGE_FORMAT_VERSION } from '@/lib/storage/formatVersion';
+import { createRecordStore } from '@/lib/storage/recordStore';
+import { createUserStorage } from '@/lib/storage/userStorage';
+import type { AppConfig } from '@/platform/config';
+import type { Platform } from '@/platform/platform';
+
+import { createUserServices, type UserServices } from './createUserServices';
+import type { CoreServices } from './types';
+
+export interface Services extends CoreServices {
+  userScope: StoreApi<{ userServices: UserServices | null }>;
+  /** Restores the stored state once, without the network. Resolves to null when signed out. */
+  loadUserServices(): Promise<UserServices | null>;
+}
+
+export function createServices(platform: Platform, config: AppConfig): Services {
+  const deviceRecords = createRecordStore(
+    platform.keyValueStorage,
+    `${STORAGE_FORMAT_VERSION}/device`,
+  );
+  const userScope: Services['userScope'] = createStore(() => ({ userServices: null }));
+  const enqueueLoad = createTaskQueue();
+  const preferences = createPreferences(deviceRecords);
+  const session = createSession({
+    records: deviceRecords,
+    tokenStorage: platform.tokenStorage,
+    onOpen: openUserScope,
+    onClose: closeUserScope,
+  });
+  const core: CoreServices = {
+    config,
+    platform,
+    deviceRecords,
+    preferences,
+    session,
+    api: createAuthenticatedClient(() => session.getToken()),
+    network: createNetwork(platform),
+    queryClient: createQueryClient(),
+  };
+
+  preferences.store.subscribe(({ language }) => {
+    if (language !== i18n.language) i18n.changeLanguage(language).catch(reportError);
+  });
+
+  function createAuthenticatedClient(getToken: () => string | null) {
+    return createApiClient({
+      baseUrl: config.apiUrl,
+      adapter: platform.httpAdapter,
+      getToken,
+      getLanguage: () => preferences.store.getState().language,
+      onTokenRejected: handleRejectedToken,
+    });
+  }
+
+  function handleRejectedToken(token: string, error: ApiError) {
+    if (token !== session.getToken()) return;
+    session
+      .signOut(error.code === 'account_deleted' ? 'accountDeleted' : 'expired')
+      .catch(reportError);
+  }
+
+  async function openUserScope({ user, token }: Credentials) {
+    const userServices = createUserServices({
+      ...core,
+      api: createAuthenticatedClient(() => token),
+      userId: user.id,
+      storage: createUserStorage(platform, user.id),
+    });
+    await userServices.lifecycle.load();
+    userScope.setState({ userServices });
+  }
+
+  async function closeUserScope(reason: SignOutReason) {
+    const { userServices } = userScope.getState();
+    if (!userServices) return;
+    userScope.setState({ userServices: null });
+    await userServices.lifecycle.close();
+    core.queryClient.clear();
+    if (reason === 'accountDeleted') {
+      await userServices.lifecycle.erase();
+      await userServices.storage.eraseAll();
+    }
+  }
+
+  async function loadUserServices() {
+    if (session.store.getState().status === 'loading') {
+      await Promise.all([preferences.load(), core.network.load()]);
+      await session.load();
+    }
+    return userScope.getState().userServices;
+  }
+
+  return { ...core, userScope, loadUserServices: () => enqueueLoad(loadUserServices) };
+}

@@ -1,0 +1,45 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { DeviceFiles } from '@/platform/files';
+
+/** Runs one of expo-file-system's synchronous calls, turning its exception into a rejection. */
+function runAsPromise<Result>(operation: () => Result): Promise<Result> {
+  return new Promise((resolve) => {
+    resolve(operation());
+  });
+}
+
+function prepareFile(path: string): File {
+  const file = new File(Paths.document, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function findEntry(path: string): File | Directory | undefined {
+  const candidates = [new File(Paths.document, path), new Directory(Paths.document, path)];
+  return candidates.find((entry) => entry.exists);
+}
+
+export const nativeFiles: DeviceFiles = {
+  async readText(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? await file.text() : null;
+  },
+  writeText: (path, text) => runAsPromise(() => prepareFile(path).write(text)),
+  appendText: (path, text) => runAsPromise(() => prepareFile(path).write(text, { append: true })),
+  async importFile(sourceUri, path) {
+    await new File(sourceUri).copy(prepareFile(path), { overwrite: true });
+  },
+  getUri: (path) => runAsPromise(() => new File(Paths.document, path).uri),
+  list: (directoryPath) =>
+    runAsPromise(() => {
+      const directory = new Directory(Paths.document, directoryPath);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+    }),
+  getSizeBytes: (path) => runAsPromise(() => findEntry(path)?.size ?? 0),
+  remove: (path) => runAsPromise(() => findEntry(path)?.delete()),
+  getFreeBytes: () => runAsPromise(() => Paths.availableDiskSpace),
+  getExternalSizeBytes: (uri) => runAsPromise(() => new File(uri).size),
+  readExternalBytes: async (uri) => await new File(uri).bytes(),
+};
