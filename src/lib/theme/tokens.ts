@@ -44,6 +44,9 @@ export const fontFamilies = {
   condensedBold: 'BarlowCondensed_700Bold',
 } as const;
 
+/** The largest system text size that the layouts accommodate. */
+export const MAX_FONT_SCALE = 1.5;
+
 export const typography = {
   pageTitle: { fontFamily: fontFamilies.condensedBold, fontSize: 36, lineHeight: 40 },
   sheetTitle: { fontFamily: fontFamilies.condensedBold, fontSize: 28, lineHeight: 32 },

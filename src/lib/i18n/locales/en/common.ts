@@ -7,10 +7,10 @@ export const common: typeof french = {
   kinds: { planned: 'Planned route', recorded: 'Recorded activity' },
   visibility: { private: 'Private', link: 'Link', public: 'Public' },
   effort: {
-    easy: 'Light effort',
+    light: 'Light effort',
     moderate: 'Moderate effort',
-    hard: 'Hard effort',
-    veryHard: 'Very hard effort',
+    strenuous: 'Hard effort',
+    veryStrenuous: 'Very hard effort',
   },
   stats: {
     distance: 'Distance',
@@ -40,5 +40,11 @@ export const common: typeof french = {
   },
   loading: 'Loading…',
   sheetHandle: 'Expand or collapse the panel',
-  tabs: { index: 'Routes', community: 'Community', start: 'Start', maps: 'Maps', profile: 'Profile' },
+  tabs: {
+    index: 'Routes',
+    community: 'Community',
+    start: 'Start',
+    maps: 'Maps',
+    profile: 'Profile',
+  },
 };

@@ -5,10 +5,10 @@ export const common = {
   kinds: { planned: 'Itinéraire', recorded: 'Sortie' },
   visibility: { private: 'Privé', link: 'Avec le lien', public: 'Public' },
   effort: {
-    easy: 'Effort léger',
+    light: 'Effort léger',
     moderate: 'Effort modéré',
-    hard: 'Effort soutenu',
-    veryHard: 'Effort intense',
+    strenuous: 'Effort soutenu',
+    veryStrenuous: 'Effort intense',
   },
   stats: {
     distance: 'Distance',

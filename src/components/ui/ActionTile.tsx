@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { radii, sizes, spacing } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ActionTileProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ActionTile({
+  label,
+  icon,
+  onPress,
+  isLoading = false,
+  isDisabled = false,
+}: ActionTileProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      style={[styles.tile, isDisabled && styles.disabled]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.text} />
+      ) : (
+        <Icon name={icon} size={20} />
+      )}
+      <Text variant="labelSmall" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ActionTileRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+
+  return <View style={styles.row}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: 6 },
+  tile: {
+    flex: 1,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    padding: spacing.xs,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceMuted,
+  },
+  disabled: { opacity: 0.45 },
+}));

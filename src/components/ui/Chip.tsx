@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TOUCH_PADDING = (sizes.touchTarget - sizes.chip) / 2;
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isSelected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  'aria-label'?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  role = 'button',
+  ...touchableProps
+}: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accentText' : 'text';
+
+  return (
+    <Touchable
+      {...touchableProps}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text variant="label" color={color} numberOfLines={1}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipRowProps {
+  /** The parent's horizontal padding, which the row scrolls under. */
+  gutter?: number;
+  children: ReactNode;
+}
+
+export function ChipRow({ gutter = spacing.gutter, children }: ChipRowProps) {
+  const styles = useStyles();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.row, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.rowContent, { paddingHorizontal: gutter }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  touchTarget: { paddingVertical: TOUCH_PADDING },
+  chip: {
+    minHeight: sizes.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  row: { flexGrow: 0, flexShrink: 0, marginVertical: -TOUCH_PADDING },
+  rowContent: { gap: spacing.sm },
+}));

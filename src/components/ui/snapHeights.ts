@@ -1,0 +1,37 @@
+/**
+ * `header` shows the header and the footer, `content` everything, `full` the maximum height.
+ * A number up to 1 is a fraction of the container's height; above 1, a height in points.
+ */
+export type SnapPoint = 'header' | 'content' | 'full' | number;
+
+interface SheetLayout {
+  containerHeight: number;
+  maxHeight: number;
+  /** The handle and the footer, which are visible at every snap point. */
+  fixedHeight: number;
+  headerHeight: number;
+  bodyHeight: number;
+}
+
+function resolveSnapPoint(snapPoint: SnapPoint, layout: SheetLayout): number {
+  switch (snapPoint) {
+    case 'header':
+      return layout.fixedHeight + layout.headerHeight;
+    case 'content':
+      return layout.fixedHeight + layout.headerHeight + layout.bodyHeight;
+    case 'full':
+      return layout.maxHeight;
+    default:
+      return snapPoint <= 1 ? Math.round(snapPoint * layout.containerHeight) : snapPoint;
+  }
+}
+
+/** Returns one height per snap point, never decreasing and never above `layout.maxHeight`. */
+export function computeSnapHeights(
+  snapPoints: readonly SnapPoint[],
+  layout: SheetLayout,
+): number[] {
+  return snapPoints
+    .map((snapPoint) => Math.min(resolveSnapPoint(snapPoint, layout), layout.maxHeight))
+    .sort((first, second) => first - second);
+}
