@@ -1,0 +1,31 @@
+import { isLoop } from '@/lib/geo/loop';
+import { encodePolyline } from '@/lib/geo/polyline';
+import { simplifyTrack } from '@/lib/geo/simplifyTrack';
+import { computeTrackStats, type TrackStats } from '@/lib/geo/trackStats';
+
+import { MAX_POINT_COUNT, MIN_POINT_COUNT } from './limits';
+import type { TrackSummary } from './routeRecord';
+import type { TrackPoint } from './types';
+
+const PREVIEW_POINT_COUNT = 80;
+
+/** Pass `stats` when they are already known. Throws a RangeError for an invalid point count. */
+export function summarizeTrack(points: readonly TrackPoint[], stats?: TrackStats): TrackSummary {
+  const [firstPoint] = points;
+  if (!firstPoint || points.length < MIN_POINT_COUNT || points.length > MAX_POINT_COUNT) {
+    throw new RangeError(
+      `points.length must be between ${MIN_POINT_COUNT} and ${MAX_POINT_COUNT}, got ${points.length}`,
+    );
+  }
+  const { distanceM, climbM, descentM, bbox } = stats ?? computeTrackStats(points);
+  return {
+    distanceM,
+    climbM,
+    descentM,
+    bbox,
+    start: { lat: firstPoint.lat, lon: firstPoint.lon },
+    startedAt: firstPoint.t ?? null,
+    isLoop: isLoop(points),
+    previewPolyline: encodePolyline(simplifyTrack(points, PREVIEW_POINT_COUNT)),
+  };
+}
