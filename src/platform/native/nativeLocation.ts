@@ -1,0 +1,79 @@
+import * as Location from 'expo-location';
+
+import type { LocationAccess, LocationAdapter } from '@/platform/location';
+
+import { convertLocation } from './convertLocation';
+import { LOCATION_TASK_NAME } from './defineLocationTask';
+
+/** Android requires both intervals to elapse, so the "2 s or 5 m" rule is applied by the recorder. */
+const CONTINUOUS_UPDATES: Location.LocationOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+};
+
+async function resolveAccess(
+  permission: Location.LocationPermissionResponse,
+): Promise<LocationAccess> {
+  // Checked first: iOS reports the permission as denied while Location Services are off.
+  if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
+  if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
+  if (!permission.granted) return 'denied';
+  const isApproximate =
+    permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
+  return isApproximate ? 'approximate' : 'granted';
+}
+
+export const nativeLocation: LocationAdapter = {
+  async getAccess() {
+    return resolveAccess(await Location.getForegroundPermissionsAsync());
+  },
+
+  async requestAccess() {
+    return resolveAccess(await Location.requestForegroundPermissionsAsync());
+  },
+
+  async requestBackgroundAccess() {
+    await Location.requestBackgroundPermissionsAsync();
+  },
+
+  async getCurrentFix() {
+    return convertLocation(
+      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    );
+  },
+
+  watchFixes(onFix) {
+    return Location.watchPositionAsync(CONTINUOUS_UPDATES, (location) =>
+      onFix(convertLocation(location)),
+    );
+  },
+
+  watchHeading(onHeading) {
+    return Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
+      onHeading(trueHeading >= 0 ? trueHeading : magHeading),
+    );
+  },
+
+  startBackgroundUpdates({ title, body, color }) {
+    return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+      ...CONTINUOUS_UPDATES,
+      activityType: Location.ActivityType.Fitness,
+      // The iOS implementation defaults to true, contrary to its documentation.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: title,
+        notificationBody: body,
+        notificationColor: color,
+        killServiceOnDestroy: true,
+      },
+    });
+  },
+
+  async stopBackgroundUpdates() {
+    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+    }
+  },
+};
