@@ -12,7 +12,7 @@ export function useBackHandler(onBack: () => void, isEnabled = true): void {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    return backButton.subscribe(() => {
+    return backButton.addListener(() => {
       handleBack();
       return true;
     });

@@ -7,10 +7,10 @@ export const common: typeof french = {
   kinds: { planned: 'Planned route', recorded: 'Recorded activity' },
   visibility: { private: 'Private', link: 'Link', public: 'Public' },
   effort: {
-    light: 'Light effort',
+    easy: 'Light effort',
     moderate: 'Moderate effort',
-    strenuous: 'Hard effort',
-    veryStrenuous: 'Very hard effort',
+    hard: 'Hard effort',
+    veryHard: 'Very hard effort',
   },
   stats: {
     distance: 'Distance',

@@ -5,10 +5,10 @@ export const common = {
   kinds: { planned: 'Itinéraire', recorded: 'Sortie' },
   visibility: { private: 'Privé', link: 'Avec le lien', public: 'Public' },
   effort: {
-    light: 'Effort léger',
+    easy: 'Effort léger',
     moderate: 'Effort modéré',
-    strenuous: 'Effort soutenu',
-    veryStrenuous: 'Effort intense',
+    hard: 'Effort soutenu',
+    veryHard: 'Effort très soutenu',
   },
   stats: {
     distance: 'Distance',
