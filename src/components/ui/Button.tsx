@@ -10,13 +10,14 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** `danger` is outlined; `destructive` is filled, for the final step of a deletion. */
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'destructive' | 'plain';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'destructive' | 'monochrome' | 'plain';
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onAccent',
   secondary: 'text',
   danger: 'errorText',
   destructive: 'onAccent',
+  monochrome: 'textInverse',
   plain: 'accentText',
 };
 
@@ -68,7 +69,7 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => {
+const useStyles = createThemedStyles(({ colors, isDark }) => {
   const outlined = { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border };
   return {
     button: {
@@ -85,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     secondary: outlined,
     danger: outlined,
     destructive: { backgroundColor: colors.error },
+    monochrome: { backgroundColor: isDark ? 'white' : 'black' },
     plain: { minHeight: sizes.touchTarget },
     large: { minHeight: sizes.controlLarge },
     disabled: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },

@@ -47,4 +47,14 @@ export const common: typeof french = {
     maps: 'Maps',
     profile: 'Profile',
   },
+  languages: { fr: 'Français', en: 'English' },
+  notFound: {
+    title: 'You’re off the trail',
+    message: 'This link leads nowhere. It may be incomplete or too old.',
+    action: 'Back to the start',
+  },
+  crash: {
+    title: 'Lacet stumbled',
+    message: 'This screen couldn’t be shown. Your saved routes are still here.',
+  },
 };

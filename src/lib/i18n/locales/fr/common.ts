@@ -45,4 +45,14 @@ export const common = {
     maps: 'Cartes',
     profile: 'Profil',
   },
+  languages: { fr: 'Français', en: 'English' },
+  notFound: {
+    title: 'Vous êtes hors sentier',
+    message: 'Ce lien ne mène nulle part. Il est peut-être incomplet ou trop ancien.',
+    action: 'Revenir à l’accueil',
+  },
+  crash: {
+    title: 'Lacet a trébuché',
+    message: 'Cet écran n’a pas pu s’afficher. Vos parcours enregistrés sont toujours là.',
+  },
 };

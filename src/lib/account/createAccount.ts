@@ -1,0 +1,98 @@
+import { ApiError } from '@/lib/api/errors';
+import { createTaskQueue } from '@/lib/async/createTaskQueue';
+import { revokeSession } from '@/lib/auth/authApi';
+import type { User } from '@/lib/auth/session';
+import { reportError } from '@/lib/errors/reportError';
+import type { Units } from '@/lib/format/units';
+import type { UserContext } from '@/lib/services/types';
+
+import { deleteUser, fetchUser, patchUser } from './accountApi';
+
+const PENDING_UNITS_KEY = 'account/pendingUnits';
+
+type AccountDependencies = Pick<
+  UserContext,
+  'api' | 'network' | 'platform' | 'preferences' | 'session' | 'storage' | 'userId'
+>;
+
+/** A failed request is routine on a phone outdoors; anything else is a defect. */
+function reportUnlessApiError(error: unknown): void {
+  if (!(error instanceof ApiError)) reportError(error);
+}
+
+/** Keeps the session's user and the units preference in step with the server. */
+export function createAccount(dependencies: AccountDependencies) {
+  const { api, network, platform, preferences, session, storage, userId } = dependencies;
+  const enqueueTask = createTaskQueue();
+  /** Chosen on this device and not yet accepted by the server. */
+  let pendingUnits: Units | null = null;
+
+  async function applyUnits(): Promise<void> {
+    const state = session.store.getState();
+    if (state.status !== 'signedIn' || state.user.id !== userId) return;
+    const units = pendingUnits ?? state.user.units;
+    if (units !== preferences.store.getState().units) await preferences.update({ units });
+  }
+
+  async function syncUser(): Promise<void> {
+    if (!network.store.getState().isOnline) return;
+    const sentUnits = pendingUnits;
+    await session.updateUser(
+      await (sentUnits ? patchUser(api, { units: sentUnits }) : fetchUser(api)),
+    );
+    if (sentUnits && pendingUnits === sentUnits) {
+      pendingUnits = null;
+      await storage.records.remove(PENDING_UNITS_KEY);
+    }
+    await applyUnits();
+  }
+
+  /** Never rejects: the next reconnection or return to the foreground tries again. */
+  function refreshUser(): Promise<void> {
+    return enqueueTask(syncUser).catch(reportUnlessApiError);
+  }
+
+  return {
+    refreshUser,
+
+    async load(): Promise<void> {
+      pendingUnits = await storage.records.read<Units>(PENDING_UNITS_KEY);
+    },
+
+    start(): () => void {
+      applyUnits().then(refreshUser, reportError);
+      const removeNetworkListener = network.store.subscribe((state, previousState) => {
+        if (state.isOnline && !previousState.isOnline) void refreshUser();
+      });
+      const removeLifecycleListener = platform.appLifecycle.addListener((isInForeground) => {
+        if (isInForeground) void refreshUser();
+      });
+      return () => {
+        removeNetworkListener();
+        removeLifecycleListener();
+      };
+    },
+
+    /** Takes effect on this device at once, online or not. */
+    async setUnits(units: Units): Promise<void> {
+      pendingUnits = units;
+      await storage.records.write(PENDING_UNITS_KEY, units);
+      await applyUnits();
+      await refreshUser();
+    },
+
+    updateProfile: (changes: Partial<Pick<User, 'displayName' | 'photoKey'>>) =>
+      enqueueTask(async () => session.updateUser(await patchUser(api, changes))),
+
+    /** Works offline too: the token then leaves the device without being revoked. */
+    async signOut(): Promise<void> {
+      await session.signOut('requested');
+      await revokeSession(api).catch(reportUnlessApiError);
+    },
+
+    async deleteAccount(): Promise<void> {
+      await deleteUser(api);
+      await session.signOut('accountDeleted');
+    },
+  };
+}
