@@ -1,3 +1,16 @@
 import type { map as french } from '../fr/map';
 
-export const map: typeof french = {};
+export const map: typeof french = {
+  scale: '{{length}} · {{attribution}}',
+  start: { label: 'Start', initial: 'S' },
+  end: { label: 'Finish', initial: 'F' },
+  notice: {
+    notDownloaded: 'No map downloaded for this area',
+    unreachable: 'The base map is unavailable.',
+  },
+  profile: {
+    label: 'Elevation profile, from {{min}} to {{max}}',
+    tooltip: '{{distance}} · {{elevation}}',
+    unavailable: 'Elevation profile unavailable',
+  },
+};

@@ -1,1 +1,14 @@
-export const map = {};
+export const map = {
+  scale: '{{length}} · {{attribution}}',
+  start: { label: 'Départ', initial: 'D' },
+  end: { label: 'Arrivée', initial: 'A' },
+  notice: {
+    notDownloaded: 'Pas de carte téléchargée pour cette zone',
+    unreachable: 'Le fond de carte est indisponible.',
+  },
+  profile: {
+    label: 'Profil d’altitude, de {{min}} à {{max}}',
+    tooltip: '{{distance}} · {{elevation}}',
+    unavailable: 'Profil d’altitude indisponible',
+  },
+};

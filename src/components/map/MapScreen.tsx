@@ -1,0 +1,128 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayoutHeight } from '@/components/ui/useLayoutHeight';
+import { sizes, spacing } from '@/lib/theme/tokens';
+
+import { MapNotice } from './MapNotice';
+import { MapScale } from './MapScale';
+import { SheetContext } from './sheetContext';
+import { StatusBarScrim } from './StatusBarScrim';
+import { TopoMap, type TopoMapProps } from './TopoMap';
+
+const CORNER_CONTROL_WIDTH = spacing.gutter + sizes.touchTarget;
+
+interface MapScreenProps extends Omit<TopoMapProps, 'frameInsets' | 'overlay'> {
+  /** Stacked below the status bar. */
+  topControls?: ReactNode;
+  /** Stacked above the sheet, and moving with it. */
+  bottomControls?: ReactNode;
+  /** True when every control is a round button in a corner: a route may be fitted between them. */
+  hasCornerControlsOnly?: boolean;
+  /** A `MapSheet`. */
+  sheet: ReactNode;
+}
+
+/** A full-bleed map under its controls and a sheet. */
+export function MapScreen({
+  topControls,
+  bottomControls,
+  hasCornerControlsOnly = false,
+  sheet,
+  ...mapProps
+}: MapScreenProps) {
+  const statusBarHeight = useSafeAreaInsets().top;
+  const [screenHeight, handleScreenLayout] = useLayoutHeight(useSafeAreaFrame().height);
+  const [topHeight, handleTopLayout] = useLayoutHeight();
+  const [bottomHeight, handleBottomLayout] = useLayoutHeight();
+  const [scaleHeight, handleScaleLayout] = useLayoutHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const animatedPosition = useSharedValue(screenHeight);
+
+  const sheetBinding = useMemo(
+    () => ({ animatedPosition, onHeightChange: setSheetHeight }),
+    [animatedPosition],
+  );
+  const frameInsets = useMemo(
+    () => ({
+      insets: { top: topHeight, bottom: sheetHeight + bottomHeight, horizontal: 0 },
+      columnInsets: hasCornerControlsOnly
+        ? {
+            top: statusBarHeight,
+            bottom: sheetHeight + scaleHeight,
+            horizontal: CORNER_CONTROL_WIDTH,
+          }
+        : undefined,
+    }),
+    [topHeight, bottomHeight, scaleHeight, sheetHeight, statusBarHeight, hasCornerControlsOnly],
+  );
+  const aboveSheetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: animatedPosition.get() }],
+  }));
+  const hasRoomAboveSheet = topHeight + bottomHeight + sheetHeight <= screenHeight;
+
+  const overlay = (
+    <>
+      <StatusBarScrim />
+      <Animated.View style={[styles.aboveSheet, aboveSheetStyle]}>
+        <View
+          onLayout={handleBottomLayout}
+          aria-hidden={!hasRoomAboveSheet}
+          style={hasRoomAboveSheet ? styles.passThrough : styles.hidden}
+        >
+          <View style={styles.controls}>{bottomControls}</View>
+          <View
+            onLayout={handleScaleLayout}
+            style={[styles.scale, hasCornerControlsOnly && styles.scaleBesideControls]}
+          >
+            <MapScale />
+          </View>
+        </View>
+      </Animated.View>
+      <View style={styles.top}>
+        <View
+          onLayout={handleTopLayout}
+          style={[styles.controls, { paddingTop: statusBarHeight + spacing.md }]}
+        >
+          {topControls}
+        </View>
+        <View style={styles.controls}>
+          <MapNotice />
+        </View>
+      </View>
+    </>
+  );
+
+  return (
+    <View style={styles.screen} onLayout={handleScreenLayout}>
+      <TopoMap {...mapProps} frameInsets={frameInsets} overlay={overlay} />
+      <SheetContext value={sheetBinding}>{sheet}</SheetContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  aboveSheet: {
+    position: 'absolute',
+    bottom: '100%',
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  passThrough: { pointerEvents: 'box-none' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
+  scale: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  scaleBesideControls: { paddingTop: 0, paddingRight: CORNER_CONTROL_WIDTH },
+});

@@ -1,0 +1,101 @@
+import { useRef } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { offsetCoordinate, projectToView } from '@/lib/map/camera';
+import type { Coordinate } from '@/lib/routes/types';
+import { sizes } from '@/lib/theme/tokens';
+
+import { useCameraController, useCameraState } from './cameraContext';
+
+/** A thumb that moves less than this is pressing, not dragging. */
+const MIN_DRAG_DISTANCE_PT = 5;
+const RADIUS_PT = sizes.touchTarget / 2;
+
+interface Pointer {
+  absoluteX: number;
+  absoluteY: number;
+}
+
+export interface MarkerDragHandlers {
+  onDragStart: () => void;
+  onDrag: (coordinate: Coordinate) => void;
+  onDragEnd: (coordinate: Coordinate) => void;
+  /** Called instead of `onDragEnd` when the system interrupts the gesture. */
+  onDragCancel: () => void;
+}
+
+interface MarkerTouchTargetProps extends MarkerDragHandlers {
+  coordinate: Coordinate;
+  label: string | undefined;
+  zIndex: number;
+  isSelected: boolean | undefined;
+  isDraggable: boolean;
+  onPress: (() => void) | undefined;
+  onPressedChange: (isPressed: boolean) => void;
+}
+
+/** Replaces MapLibre's own annotation drag, which starts only after a long press on iOS. */
+export function MarkerTouchTarget({ coordinate, label, zIndex, ...props }: MarkerTouchTargetProps) {
+  const controller = useCameraController();
+  const camera = useCameraState((state) => state.settledCamera);
+  const frame = useCameraState((state) => state.frame);
+  const touchRef = useRef({ absoluteX: 0, absoluteY: 0, coordinate, isDrag: false });
+
+  function getDraggedCoordinate({ absoluteX, absoluteY }: Pointer): Coordinate {
+    const start = touchRef.current;
+    const offset = { x: absoluteX - start.absoluteX, y: absoluteY - start.absoluteY };
+    return offsetCoordinate(start.coordinate, offset, camera.zoom);
+  }
+
+  const dragGesture = Gesture.Pan()
+    .withTestId(`marker:${label}`)
+    .enabled(props.isDraggable)
+    .runOnJS(true)
+    .minDistance(MIN_DRAG_DISTANCE_PT)
+    .maxPointers(1)
+    .onBegin(({ absoluteX, absoluteY }) => {
+      touchRef.current = { absoluteX, absoluteY, coordinate, isDrag: false };
+    })
+    .onStart(() => {
+      touchRef.current.isDrag = true;
+      controller.setTarget(null);
+      props.onDragStart();
+    })
+    .onUpdate((pointer) => props.onDrag(getDraggedCoordinate(pointer)))
+    .onEnd((pointer, isSuccess) => {
+      if (isSuccess) props.onDragEnd(getDraggedCoordinate(pointer));
+      else props.onDragCancel();
+    });
+
+  function handlePress() {
+    if (!touchRef.current.isDrag) props.onPress?.();
+    touchRef.current.isDrag = false;
+  }
+
+  const { x, y } = projectToView(coordinate, camera, frame);
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-selected={props.isSelected}
+        collapsable={false}
+        style={[styles.target, { left: x - RADIUS_PT, top: y - RADIUS_PT, zIndex }]}
+        onPress={handlePress}
+        onPressIn={() => props.onPressedChange(true)}
+        onPressOut={() => props.onPressedChange(false)}
+      />
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    position: 'absolute',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: RADIUS_PT,
+  },
+});

@@ -1,0 +1,85 @@
+import { Image } from 'expo-image';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useStore } from 'zustand';
+
+import { decodePolyline } from '@/lib/geo/polyline';
+import type { TrackVariant } from '@/lib/map/layers';
+import type { Rect } from '@/lib/map/mercator';
+import { computeThumbnailLayout } from '@/lib/map/thumbnailLayout';
+import { buildTileUrl, type Tile } from '@/lib/map/tiles';
+import { useIsOnline } from '@/lib/network/useIsOnline';
+import { useUserServices } from '@/lib/services/context';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { durationsMs, mapColors, radii } from '@/lib/theme/tokens';
+
+const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
+interface RouteThumbnailProps {
+  previewPolyline: string;
+  /** The side of the square, in points. */
+  size: number;
+  variant?: TrackVariant;
+}
+
+/** Tile images under an SVG line: unlike a map view, cheap enough for every row of a list. */
+export const RouteThumbnail = memo(function RouteThumbnail({
+  previewPolyline,
+  size,
+  variant = 'route',
+}: RouteThumbnailProps) {
+  const styles = useStyles();
+  const { tiles, path } = useMemo(
+    () => computeThumbnailLayout(decodePolyline(previewPolyline), size),
+    [previewPolyline, size],
+  );
+
+  return (
+    <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
+      {tiles.map(({ tile, frame }) => (
+        <TileImage key={`${tile.z}/${tile.x}/${tile.y}`} tile={tile} frame={frame} />
+      ))}
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Path d={path} stroke={mapColors.casing} strokeWidth={4} {...LINE_PROPS} />
+        <Path d={path} stroke={mapColors[variant]} strokeWidth={2.2} {...LINE_PROPS} />
+      </Svg>
+    </View>
+  );
+});
+
+function TileImage({ tile, frame: { x, y, width, height } }: { tile: Tile; frame: Rect }) {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const [hasFailedOffline, setHasFailedOffline] = useState(false);
+  const { store } = useUserServices().basemap;
+  const urlTemplate = useStore(store, (state) => state.tileSource?.urlTemplate);
+  const authorization = useStore(store, (state) => state.authorization);
+
+  if (!authorization || !urlTemplate?.startsWith(authorization.urlPrefix)) return null;
+  // Mounting the image again when the network returns is what retries it.
+  if (hasFailedOffline && !isOnline) return null;
+  return (
+    <Image
+      testID="thumbnail-tile"
+      source={{
+        uri: buildTileUrl(urlTemplate, tile),
+        headers: { Authorization: authorization.headerValue },
+      }}
+      cachePolicy="memory-disk"
+      contentFit="fill"
+      transition={durationsMs.fast}
+      style={[styles.tile, { left: x, top: y, width, height }]}
+      onError={() => setHasFailedOffline(!isOnline)}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  thumbnail: {
+    overflow: 'hidden',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceMuted,
+  },
+  tile: { position: 'absolute' },
+}));
