@@ -2,20 +2,21 @@ import { ApiError } from '@/lib/api/errors';
 import type { Schema } from '@/lib/api/schema';
 import { fillElevations } from '@/lib/elevation/fillElevations';
 import { computeClimbTotals } from '@/lib/geo/climb';
-import type { RouteRecord, RouteTrack } from '@/lib/routes/routeRecord';
+import type { RouteTrack } from '@/lib/routes/routeRecord';
 
 import { isRejection } from './rejection';
 import type { SyncContext } from './syncContext';
 
 type RouteWrite = Schema<'RouteWrite'>;
+type RouteFields = Omit<RouteWrite, keyof RouteTrack>;
 
-export function buildRouteDeletion(record: RouteRecord): Schema<'RouteDeletion'> {
+export function buildRouteDeletion(record: RouteFields): Schema<'RouteDeletion'> {
   const { updatedAt, visibility, isPrivacyTrimEnabled, contentEditIds, visibilityEditIds } = record;
   return { updatedAt, visibility, isPrivacyTrimEnabled, contentEditIds, visibilityEditIds };
 }
 
 export function buildRouteWrite(
-  record: RouteRecord,
+  record: RouteFields,
   { points, waypoints }: RouteTrack,
 ): RouteWrite {
   return {
