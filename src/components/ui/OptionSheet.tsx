@@ -3,7 +3,7 @@ import { ModalSheet } from './ModalSheet';
 import { RadioCard } from './RadioCard';
 import type { SheetHeaderProps } from './SheetHeader';
 
-interface OptionSheetProps<Value> extends SheetHeaderProps {
+export interface OptionSheetProps<Value> extends SheetHeaderProps {
   options: readonly { value: Value; label: string; description?: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;

@@ -38,6 +38,12 @@ export const common: typeof french = {
     save: 'Save',
     share: 'Share',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They won’t be saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   loading: 'Loading…',
   sheetHandle: 'Expand or collapse the panel',
   tabs: {

@@ -36,6 +36,12 @@ export const common = {
     save: 'Enregistrer',
     share: 'Partager',
   },
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Elles ne seront pas enregistrées.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer à modifier',
+  },
   loading: 'Chargement…',
   sheetHandle: 'Agrandir ou réduire le panneau',
   tabs: {

@@ -1,0 +1,7 @@
+import type { SocialSignIn } from '@/platform/socialSignIn';
+
+/** The development server accepts any ID token, as one demo account per provider. */
+export const previewSocialSignIn: SocialSignIn = {
+  providers: ['apple', 'google'],
+  requestCredential: (provider) => Promise.resolve({ idToken: `preview-${provider}` }),
+};
