@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
-from  import lock_active_user
 from lacet.accounts.models import DeviceSession, SocialIdentity, User
 from lacet.accounts.schemas import AccountUpdate
 from lacet.accounts.sessions import revoke_session
@@ -11,11 +10,12 @@ from lacet.database import db
 from lacet.media.models import MediaKind
 from lacet.media.service import claim_media
 from lacet.routes.events import publish_sessions_revoked
+from lacet.routes.owner_lock import lock_owner
 from lacet.routes.purge import hide_user_routes
 
 
 def update_profile(user: User, update: AccountUpdate) -> None:
-    lock_active_user(user.id)
+    lock_owner(user.id)
     if "photo_key" in update.model_fields_set:
         user.photo_key = _claim_photo(user, update.photo_key)
     user.display_name = update.display_name or user.display_name
