@@ -66,9 +66,11 @@ export function ProfileSheet({ title, user, onClose }: ProfileSheetProps) {
             value={field.value}
             onChangeText={field.onChange}
             onSubmitEditing={() => void submitForm()}
-            error={fieldState.invalid ? t('form.nameMissing') : undefined}
-            maxLength={MAX_DISPLAY_NAME_LENGTH}
-            hasCounter
+            error={
+              fieldState.error &&
+              t(fieldState.error.type === 'too_big' ? 'form.nameTooLong' : 'form.nameMissing')
+            }
+            characterLimit={MAX_DISPLAY_NAME_LENGTH}
             autoCapitalize="words"
             autoComplete="given-name"
             enterKeyHint="done"

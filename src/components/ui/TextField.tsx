@@ -14,8 +14,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
-  /** Shows the length of `value` against `maxLength`. */
-  hasCounter?: boolean;
+  /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
+  characterLimit?: number;
   icon?: IconName;
   trailing?: ReactNode;
   error?: string;
@@ -25,7 +25,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   isLabelHidden = false,
-  hasCounter = false,
+  characterLimit,
   icon,
   trailing,
   error,
@@ -36,7 +36,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { value, maxLength, multiline } = inputProps;
+  const { value, multiline } = inputProps;
 
   return (
     <View style={styles.container}>
@@ -67,9 +67,13 @@ export function TextField({
           }}
           style={[styles.input, multiline && styles.multilineInput]}
         />
-        {hasCounter && maxLength !== undefined && (
-          <Text variant="caption" color="textCaption" style={multiline && styles.multilineCounter}>
-            {`${value.length}/${maxLength}`}
+        {characterLimit !== undefined && (
+          <Text
+            variant="caption"
+            color={value.length > characterLimit ? 'errorText' : 'textCaption'}
+            style={multiline && styles.multilineCounter}
+          >
+            {`${value.length}/${characterLimit}`}
           </Text>
         )}
         {trailing && <View style={styles.trailing}>{trailing}</View>}

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MAX_DISPLAY_NAME_LENGTH = 50;
+export const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export const profileFormSchema = z.object({
   displayName: z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH),

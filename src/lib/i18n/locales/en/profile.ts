@@ -11,6 +11,7 @@ export const profile: typeof french = {
     subtitle: 'Your name and photo appear with the routes that you share.',
     name: 'Display name',
     nameMissing: 'Enter a first name or a nickname.',
+    nameTooLong: 'This name is too long. Shorten it.',
     addPhoto: 'Add a photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove the photo',

@@ -1,3 +1,5 @@
+import type { ApiErrorCode } from '@/lib/api/errors';
+
 export const errors = {
   title: 'Chargement impossible',
   unexpected: 'Un problème est survenu. Réessayez.',
@@ -17,8 +19,10 @@ export const errors = {
   email_code_attempts_exceeded: 'Trop d’essais avec ce code. Demandez-en un nouveau.',
   email_delivery_failed: 'L’e-mail n’a pas pu partir. Réessayez dans un instant.',
   social_token_invalid: 'La connexion n’a pas abouti. Réessayez, ou recevez un code par e-mail.',
-  social_provider_unavailable: 'Ce mode de connexion ne répond pas. Recevez plutôt un code par e-mail.',
-  route_conflict: 'Ce parcours a aussi été modifié sur un autre appareil. Les deux versions sont conservées.',
+  social_provider_unavailable:
+    'Ce mode de connexion ne répond pas. Recevez plutôt un code par e-mail.',
+  route_conflict:
+    'Ce parcours a aussi été modifié sur un autre appareil. Les deux versions sont conservées.',
   route_not_available: 'Parcours indisponible',
   media_not_owned: 'Une photo ou un fichier est introuvable. Retirez cet élément, puis réessayez.',
   media_invalid: 'Ce fichier est illisible. Choisissez-en un autre.',
@@ -27,4 +31,4 @@ export const errors = {
   snap_no_connection: 'Aucun sentier ne relie ces deux points.',
   snap_leg_too_long: 'Ces deux points sont trop éloignés. Ajoutez un point entre eux.',
   tile_source_unavailable: 'Le fond de carte ne répond pas. Réessayez dans un instant.',
-};
+} satisfies Record<ApiErrorCode | 'title' | 'unexpected', string>;

@@ -9,6 +9,7 @@ export const profile = {
     subtitle: 'Votre nom et votre photo accompagnent les parcours que vous partagez.',
     name: 'Prénom ou pseudo',
     nameMissing: 'Indiquez un prénom ou un pseudo.',
+    nameTooLong: 'Ce nom est trop long. Raccourcissez-le.',
     addPhoto: 'Ajouter une photo',
     changePhoto: 'Changer de photo',
     removePhoto: 'Retirer la photo',

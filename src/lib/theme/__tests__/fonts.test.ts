@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+
+import { create, type Font } from 'fontkit';
+
+import { createFormatter } from '@/lib/format/createFormatter';
+import { en } from '@/lib/i18n/locales/en';
+import { fr } from '@/lib/i18n/locales/fr';
+import { listLocaleEntries } from '@test/localeEntries';
+
+import { fontFamilies } from '../tokens';
+
+function readFont(fontFamily: string): Font {
+  const packageName = fontFamily.startsWith('BarlowCondensed') ? 'barlow-condensed' : 'barlow';
+  const [, weight] = fontFamily.split('_');
+  const path = require.resolve(`@expo-google-fonts/${packageName}/${weight}/${fontFamily}.ttf`);
+  return create(readFileSync(path)) as Font;
+}
+
+function listDisplayedCharacters(): string[] {
+  const { formatArea, formatElevation, formatPace } = createFormatter('fr', 'metric');
+  const measures = [formatArea(1e6), formatElevation(-1234), formatElevation(null), formatPace(1)];
+  const entries = [...listLocaleEntries(fr), ...listLocaleEntries(en), ...measures];
+  return [...new Set(entries.flatMap(({ text }) => [...text.replaceAll('\n', '')]))];
+}
+
+it.each(Object.values(fontFamilies))(
+  '%s has a glyph for every displayed character',
+  (fontFamily) => {
+    const fontCharacters = readFont(fontFamily).characterSet.map((codePoint) =>
+      String.fromCodePoint(codePoint),
+    );
+
+    const missingCharacters = listDisplayedCharacters().filter(
+      (character) => !fontCharacters.includes(character),
+    );
+
+    expect(missingCharacters).toEqual([]);
+  },
+);
