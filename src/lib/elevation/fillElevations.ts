@@ -10,12 +10,17 @@ import type { TrackPoint } from '@/lib/routes/types';
 export async function fillElevations(
   api: Pick<ApiClient, 'http'>,
   points: TrackPoint[],
+  signal?: AbortSignal,
 ): Promise<TrackPoint[]> {
   if (!hasMissingElevations(points)) return points;
 
-  const { data } = await api.http.post<{ elevations: (number | null)[] }>('/elevations', {
-    points: points.map(({ lat, lon }) => ({ lat, lon })),
-  });
+  const { data } = await api.http.post<{ elevations: (number | null)[] }>(
+    '/elevations',
+    {
+      points: points.map(({ lat, lon }) => ({ lat, lon })),
+    },
+    { signal },
+  );
   return points.map((point, index) => {
     const ele = data.elevations[index] ?? null;
     return ele === null ? point : { ...point, ele };

@@ -1,6 +1,6 @@
 import type { Sport } from './types';
 
-export type EffortLevel = 'light' | 'moderate' | 'strenuous' | 'veryStrenuous';
+export type EffortLevel = 'easy' | 'moderate' | 'hard' | 'veryHard';
 
 const CLIMB_PER_EFFORT_KM_M = 100;
 
@@ -16,8 +16,8 @@ export function getEffortLevel({ sport, distanceM, climbM }: EffortInput): Effor
   if (!isOnFoot || climbM === null) return null;
 
   const effortKm = distanceM / 1000 + climbM / CLIMB_PER_EFFORT_KM_M;
-  if (effortKm < 10) return 'light';
+  if (effortKm < 10) return 'easy';
   if (effortKm < 18) return 'moderate';
-  if (effortKm < 28) return 'strenuous';
-  return 'veryStrenuous';
+  if (effortKm < 28) return 'hard';
+  return 'veryHard';
 }

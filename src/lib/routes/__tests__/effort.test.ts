@@ -2,12 +2,12 @@ import { getEffortLevel } from '../effort';
 
 describe('getEffortLevel', () => {
   it.each([
-    [4999, 'light'],
+    [4999, 'easy'],
     [5000, 'moderate'],
     [12_999, 'moderate'],
-    [13_000, 'strenuous'],
-    [22_999, 'strenuous'],
-    [23_000, 'veryStrenuous'],
+    [13_000, 'hard'],
+    [22_999, 'hard'],
+    [23_000, 'veryHard'],
   ])('rates %d m with 500 m of climb as %s', (distanceM, expectedLevel) => {
     expect(getEffortLevel({ sport: 'hike', distanceM, climbM: 500 })).toBe(expectedLevel);
   });
