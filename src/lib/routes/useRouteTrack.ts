@@ -14,8 +14,6 @@ export function useRouteTrack(routeId: string | null | undefined): UseQueryResul
     queryKey: ['routeTrack', routeId, route?.trackId],
     queryFn: route ? () => routes.loadTrack(route.id) : skipToken,
     placeholderData: (track, query) => (query?.queryKey[1] === routeId ? track : undefined),
-    networkMode: 'always',
-    retry: false,
     staleTime: Infinity,
     gcTime: 0,
     structuralSharing: false,

@@ -1,1 +1,19 @@
-export const photos = {};
+export const photos = {
+  add: 'Ajouter des photos',
+  adding: 'Ajout des photos…',
+  limitReached: 'Maximum de photos atteint',
+  fromLibrary: 'Choisir dans la galerie',
+  fromCamera: 'Prendre une photo',
+  cameraDenied: 'Lacet n’a pas accès à l’appareil photo.',
+  addFailed:
+    'Une photo n’a pas pu être ajoutée. Vérifiez l’espace libre, ou choisissez-en une autre.',
+  position: 'Photo {{position}} sur {{total}}',
+  unavailable: 'Photo indisponible',
+  viewer: 'Photos',
+  previous: 'Photo précédente',
+  next: 'Photo suivante',
+  remove: 'Retirer la photo',
+  removeTitle: 'Retirer cette photo ?',
+  removeMessage: 'Elle n’apparaîtra plus sur ce parcours, sur aucun de vos appareils.',
+  removeConfirm: 'Retirer',
+};
