@@ -13,8 +13,6 @@ import { MapCanvas, type MapCanvasProps } from './MapCanvas';
 import { TouchTargetLayer } from './TouchTargetLayer';
 import { useMapCamera, type CameraProps } from './useMapCamera';
 
-export type { TopoMapHandle } from './useMapCamera';
-
 export interface TopoMapProps extends CameraProps, MapCanvasProps {
   /** What the camera treats as covered. Must be memoised. */
   frameInsets: Pick<MapFrame, 'insets' | 'columnInsets'>;

@@ -18,8 +18,12 @@ export type AreaEstimate = Pick<
 
 export type DownloadRefusal = 'tile_count_limit' | 'total_size_limit' | 'storage_full';
 
+export function getAreaBbox(routeBbox: Bbox): Bbox {
+  return bufferBbox(routeBbox, AREA_BUFFER_M);
+}
+
 export function estimateArea(routeBbox: Bbox, averageTileBytes: number): AreaEstimate {
-  const bbox = bufferBbox(routeBbox, AREA_BUFFER_M);
+  const bbox = getAreaBbox(routeBbox);
   const tileCount = getTileRanges(bbox, MIN_AREA_TILE_ZOOM, MAX_TILE_ZOOM).reduce(
     (total, range) => total + countTiles(range),
     0,

@@ -69,7 +69,6 @@ export const offline: typeof french = {
     title: 'Download around route',
     message:
       'The map of “{{name}}”, and {{buffer}} around it, will stay readable with no connection.',
-    needsConnection: 'Preparing the download needs a connection.',
   },
   area: {
     overlines: {

@@ -68,7 +68,6 @@ export const offline = {
     title: 'Télécharger autour du parcours',
     message:
       'La carte de « {{name}} » et de ses alentours, sur {{buffer}}, restera lisible sans réseau.',
-    needsConnection: 'Une connexion est nécessaire pour préparer le téléchargement.',
   },
   area: {
     overlines: {

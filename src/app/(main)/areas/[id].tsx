@@ -1,0 +1,38 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AreaMapScreen } from '@/components/offline/AreaMapScreen';
+import { AreaSheet } from '@/components/offline/AreaSheet';
+import { MissingItemScreen } from '@/components/offline/MissingItemScreen';
+import { useGoBack } from '@/components/ui/useGoBack';
+import { decodePolyline } from '@/lib/geo/polyline';
+import type { OfflineArea } from '@/lib/offline/offlineArea';
+import { useOfflineAreas } from '@/lib/offline/useOfflineAreas';
+
+export default function AreaScreen() {
+  const { t } = useTranslation('offline');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const goBack = useGoBack();
+  // Stays on screen during the transition that follows its removal.
+  const [removedArea, setRemovedArea] = useState<OfflineArea>();
+  const area = useOfflineAreas().find((storedArea) => storedArea.id === id) ?? removedArea;
+  const previewPolyline = area?.previewPolyline ?? '';
+  const points = useMemo(() => decodePolyline(previewPolyline), [previewPolyline]);
+
+  function handleRemove() {
+    setRemovedArea(area);
+    goBack();
+  }
+
+  if (!area) {
+    return <MissingItemScreen title={t('missing.areaTitle')} message={t('missing.areaMessage')} />;
+  }
+  return (
+    <AreaMapScreen
+      bbox={area.bbox}
+      points={points}
+      sheet={<AreaSheet area={area} onRemove={handleRemove} />}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AreaMapScreen } from '@/components/offline/AreaMapScreen';
+import { AreaSheet } from '@/components/offline/AreaSheet';
+import { EstimateSheet } from '@/components/offline/EstimateSheet';
+import { MissingItemScreen } from '@/components/offline/MissingItemScreen';
+import { getAreaBbox } from '@/lib/offline/areaEstimate';
+import { useCoveringArea } from '@/lib/offline/useCoveringArea';
+import { useRoute } from '@/lib/routes/useRoute';
+import { useRouteTrack } from '@/lib/routes/useRouteTrack';
+
+export default function DownloadScreen() {
+  const { t } = useTranslation('offline');
+  const { routeId } = useLocalSearchParams<{ routeId: string }>();
+  const route = useRoute(routeId);
+  const { data: track } = useRouteTrack(routeId);
+  const bbox = route && getAreaBbox(route.bbox);
+  const area = useCoveringArea(bbox);
+
+  if (!route || !bbox) {
+    return (
+      <MissingItemScreen title={t('missing.routeTitle')} message={t('missing.routeMessage')} />
+    );
+  }
+  return (
+    <AreaMapScreen
+      bbox={area?.bbox ?? bbox}
+      points={track?.points ?? []}
+      sheet={area ? <AreaSheet area={area} /> : <EstimateSheet route={route} />}
+    />
+  );
+}
