@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useToast } from '@/components/ui/useToast';
 import { useEmailCodeRequest } from '@/lib/auth/useSignIn';
-import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
 
 const RESEND_DELAY_S = 30;
 
@@ -35,7 +35,7 @@ function useResendCountdown() {
 export function ResendCodeButton({ email, onResent }: { email: string; onResent: () => void }) {
   const { t } = useTranslation('auth');
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const codeRequest = useEmailCodeRequest();
   const { remainingS, restartCountdown } = useResendCountdown();
 
@@ -46,7 +46,7 @@ export function ResendCodeButton({ email, onResent }: { email: string; onResent:
         onResent();
         toast.showSuccess(t('code.resent'));
       },
-      onError: (error) => toast.showError(getErrorMessage(error)),
+      onError: showErrorToast,
     });
   }
 

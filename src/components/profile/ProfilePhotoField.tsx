@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { usePhotoErrorHandler } from '@/components/photos/usePhotoErrorHandler';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { useErrorToast } from '@/components/ui/useErrorToast';
 import type { ProfileFormValues } from '@/lib/account/profileForm';
 import type { User } from '@/lib/auth/session';
 import { pickPhotos } from '@/lib/media/pickPhotos';
@@ -19,7 +19,7 @@ interface ProfilePhotoFieldProps {
 
 export function ProfilePhotoField({ user, photoUri, onChange }: ProfilePhotoFieldProps) {
   const { t } = useTranslation('profile');
-  const showErrorToast = useErrorToast();
+  const handlePhotoError = usePhotoErrorHandler();
   const savedSource = useImageSource(photoUri === undefined ? user.photoKey : null);
   const source = photoUri ? { uri: photoUri } : savedSource;
   const hasPhoto = Boolean(photoUri === undefined ? user.photoKey : photoUri);
@@ -35,7 +35,7 @@ export function ProfilePhotoField({ user, photoUri, onChange }: ProfilePhotoFiel
       <Chip
         label={t(hasPhoto ? 'form.changePhoto' : 'form.addPhoto')}
         icon="camera-outline"
-        onPress={() => void pickPhoto().catch(showErrorToast)}
+        onPress={() => void pickPhoto().catch(handlePhotoError)}
       />
       {hasPhoto && (
         <IconButton

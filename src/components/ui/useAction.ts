@@ -1,16 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
-
-import { useToast } from './useToast';
+import { useErrorToast } from './useErrorToast';
 
 /** Wraps what a button does: a failure shows a toast, and presses during a run are ignored. */
 export function useAction<Input = void>(action: (input: Input) => Promise<unknown>) {
-  const { showError } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (input: Input) => action(input),
-    onError: (error) => showError(getErrorMessage(error)),
+    onError: showErrorToast,
   });
 
   function run(input: Input) {

@@ -1,7 +1,7 @@
 import { ApiError } from '@/lib/api/errors';
+import type { Schema } from '@/lib/api/schema';
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
 import { revokeSession } from '@/lib/auth/authApi';
-import type { User } from '@/lib/auth/session';
 import { reportError } from '@/lib/errors/reportError';
 import type { Units } from '@/lib/format/units';
 import type { UserContext } from '@/lib/services/types';
@@ -81,7 +81,7 @@ export function createAccount(dependencies: AccountDependencies) {
       await refreshUser();
     },
 
-    updateProfile: (changes: Partial<Pick<User, 'displayName' | 'photoKey'>>) =>
+    updateProfile: (changes: Omit<Schema<'AccountUpdate'>, 'units'>) =>
       enqueueTask(async () => session.updateUser(await patchUser(api, changes))),
 
     /** Works offline too: the token then leaves the device without being revoked. */

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/lib/api/client';
+import type { Schema } from '@/lib/api/schema';
 import type { Language } from '@/lib/i18n/languages';
 import type { SocialCredential, SocialProvider } from '@/platform/socialSignIn';
 
@@ -21,7 +22,7 @@ export async function createEmailSession(
 }
 
 export async function createNonce(api: ApiClient): Promise<string> {
-  return (await api.http.post<{ nonce: string }>('/auth/nonces')).data.nonce;
+  return (await api.http.post<Schema<'Nonce'>>('/auth/nonces')).data.nonce;
 }
 
 export async function createSocialSession(

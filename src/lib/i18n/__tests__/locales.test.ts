@@ -26,7 +26,7 @@ describe('French typography', () => {
     ['three dots in place of an ellipsis', /\.\.\./],
     ['no no-break space before : ; ? ! % »', /[^\u00A0][:;?!%»]/],
     ['no no-break space after «', /«[^\u00A0]/],
-    ['a breakable space before a unit', /(\d|}}) (km|m|h|min|s|[KMG]o)(?![\p{L}’])/u],
+    ['a breakable space before a unit', /(\d|\}\}) (km|m|h|min|s|[KMG]o)(?![\p{L}’])/u],
     ['a breakable space inside a number', /\d \d{3}/],
     ['a doubled, leading or trailing space', / {2}|^ | $/],
     ['the familiar form of address', /(?<!\p{L})(tu|toi|ton|ta|tes)(?!\p{L})/iu],

@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
-
-import { create, type Font } from 'fontkit';
+import { loadSync, type Font } from 'opentype.js';
 
 import { createFormatter } from '@/lib/format/createFormatter';
 import { en } from '@/lib/i18n/locales/en';
@@ -9,11 +7,13 @@ import { listLocaleEntries } from '@test/localeEntries';
 
 import { fontFamilies } from '../tokens';
 
+const NOTDEF_GLYPH_INDEX = 0;
+
 function readFont(fontFamily: string): Font {
   const packageName = fontFamily.startsWith('BarlowCondensed') ? 'barlow-condensed' : 'barlow';
   const [, weight] = fontFamily.split('_');
   const path = require.resolve(`@expo-google-fonts/${packageName}/${weight}/${fontFamily}.ttf`);
-  return create(readFileSync(path)) as Font;
+  return loadSync(path);
 }
 
 function listDisplayedCharacters(): string[] {
@@ -26,12 +26,10 @@ function listDisplayedCharacters(): string[] {
 it.each(Object.values(fontFamilies))(
   '%s has a glyph for every displayed character',
   (fontFamily) => {
-    const fontCharacters = readFont(fontFamily).characterSet.map((codePoint) =>
-      String.fromCodePoint(codePoint),
-    );
+    const font = readFont(fontFamily);
 
     const missingCharacters = listDisplayedCharacters().filter(
-      (character) => !fontCharacters.includes(character),
+      (character) => font.charToGlyphIndex(character) === NOTDEF_GLYPH_INDEX,
     );
 
     expect(missingCharacters).toEqual([]);

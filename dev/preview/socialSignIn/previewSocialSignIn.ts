@@ -1,7 +1,0 @@
-import type { SocialSignIn } from '@/platform/socialSignIn';
-
-/** The development server accepts any ID token, as one demo account per provider. */
-export const previewSocialSignIn: SocialSignIn = {
-  providers: ['apple', 'google'],
-  requestCredential: (provider) => Promise.resolve({ idToken: `preview-${provider}` }),
-};

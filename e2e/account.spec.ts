@@ -1,0 +1,70 @@
+import { createEmailAddress } from './support/accounts';
+import { openApp, setAirplaneMode } from './support/device';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+import { signInByEmail } from './support/signIn';
+
+test('signs in by email code, and opens signed in without the network', async ({ page }) => {
+  const title = page.getByRole('heading', { name: 'Mes parcours' });
+  await page.goto('/');
+  await signInByEmail(page, createEmailAddress());
+  await expect(title).toBeVisible();
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+
+  await expect(title).toBeVisible();
+});
+
+test('signs in with Google, then out', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Continuer avec Google' }).click();
+  await page.getByRole('tab', { name: 'Profil' }).click();
+
+  await page.getByRole('button', { name: 'Se déconnecter' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Se déconnecter' }).click();
+
+  await expect(page.getByLabel('Votre adresse e-mail')).toBeVisible();
+});
+
+test.describe('on a phone set to English', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('opens in French, and keeps English once it is chosen', async ({ page }) => {
+    await page.goto('/');
+    await page.getByRole('button', { name: 'English' }).click();
+    await expect(page.getByRole('button', { name: 'Get a code' })).toBeVisible();
+
+    await page.reload();
+
+    await expect(page.getByRole('button', { name: 'Get a code' })).toBeVisible();
+  });
+});
+
+test('syncs units chosen offline to a second device', async ({ page, secondPage, account }) => {
+  await openApp(page, account, '/profile');
+  await page.getByRole('button', { name: 'Unités' }).click();
+  await setAirplaneMode(page, true);
+  await page.getByRole('radio', { name: 'Miles, pieds' }).click();
+
+  await setAirplaneMode(page, false);
+  await expect.poll(async () => (await account.http.get('/account')).data.units).toBe('imperial');
+  await openApp(secondPage, account, '/profile');
+
+  await expect(secondPage.getByText('Miles, pieds')).toBeVisible();
+});
+
+test('saves a display name and a photo', async ({ page, account }) => {
+  await openApp(page, account, '/profile');
+  await page.getByRole('button', { name: 'Modifier mon profil' }).click();
+  await page.getByLabel('Prénom ou pseudo').fill('Camille');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Ajouter une photo' }).click();
+  await (await fileChooser).setFiles('dev/demo-region/photos/lac-noir.jpg');
+  await expect(page.getByRole('button', { name: 'Changer de photo' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Enregistrer' }).click();
+
+  await expect(page.getByText('Camille')).toBeVisible();
+  expect((await account.http.get('/account')).data.photoKey).toEqual(expect.any(String));
+});
