@@ -19,11 +19,11 @@ export function createTrackSelector(): (
     if (outing) return outing.route?.points ?? demoTrail;
 
     const id = getPreparedRouteId();
-    if (!userServices || !id) return demoTrail;
+    if (!id || !userServices?.routes.getRoute(id)) return demoTrail;
     if (preparedRoute?.id !== id) {
       const track = await userServices.routes.loadTrack(id);
-      preparedRoute = track && { id, points: track.points };
+      preparedRoute = { id, points: track.points };
     }
-    return preparedRoute?.points ?? demoTrail;
+    return preparedRoute.points;
   };
 }

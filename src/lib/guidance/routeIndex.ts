@@ -24,6 +24,11 @@ export interface RouteIndex {
   findNearestMatch(position: Coordinate): RouteMatch;
 }
 
+interface EdgeMatch extends RouteMatch {
+  /** 0 at the edge's start, 1 at its end. */
+  fraction: number;
+}
+
 interface Edge {
   start: Coordinate;
   end: Coordinate;
@@ -46,7 +51,7 @@ export function createRouteIndex(points: readonly TrackPoint[]): RouteIndex {
   }
   tree.finish();
 
-  function matchEdge(position: Coordinate, edgeIndex: number): RouteMatch {
+  function matchEdge(position: Coordinate, edgeIndex: number): EdgeMatch {
     const edge = edges[edgeIndex];
     if (!edge) throw new RangeError(`edgeIndex must be below ${edges.length}, got ${edgeIndex}`);
     const { fraction, distanceM } = projectOnSegment(position, edge.start, edge.end);
@@ -54,6 +59,7 @@ export function createRouteIndex(points: readonly TrackPoint[]): RouteIndex {
       coordinate: interpolatePoint(edge.start, edge.end, fraction),
       progressM: edge.startM + (edge.endM - edge.startM) * fraction,
       deviationM: distanceM,
+      fraction,
     };
   }
 
@@ -68,9 +74,11 @@ export function createRouteIndex(points: readonly TrackPoint[]): RouteIndex {
 
     const localMinima: RouteMatch[] = [];
     matchesByEdge.forEach((match, index) => {
-      const { deviationM } = match;
+      const { deviationM, fraction } = match;
+      // A match clamped to an end of its edge is a minimum only if the adjoining edge is no nearer.
       const isLocalMinimum =
-        deviationM < getDeviationM(index - 1) && deviationM <= getDeviationM(index + 1);
+        (fraction > 0 || deviationM < getDeviationM(index - 1)) &&
+        (fraction < 1 || deviationM <= getDeviationM(index + 1));
       if (isLocalMinimum && deviationM <= radiusM) localMinima.push(match);
     });
     return localMinima;

@@ -1,13 +1,9 @@
-import type { Sport, Visibility } from '@/lib/routes/types';
+import type { RouteFormValues } from '@/lib/routes/routeFormSchema';
 
 const MAX_TRACKED_PAUSE_MS = 30 * 60_000;
 
 /** What the user can change in the summary. */
-export interface ActivityDetails {
-  name: string;
-  sport: Sport;
-  visibility: Visibility;
-  isPrivacyTrimEnabled: boolean;
+export interface ActivityDetails extends RouteFormValues {
   photoKeys: string[];
 }
 
@@ -32,7 +28,14 @@ export function createRecording(
 ): Recording {
   return {
     id,
-    details: { name, sport, visibility: 'private', isPrivacyTrimEnabled: true, photoKeys: [] },
+    details: {
+      name,
+      sport,
+      description: '',
+      visibility: 'private',
+      isPrivacyTrimEnabled: true,
+      photoKeys: [],
+    },
     state: 'recording',
     startedAtMs: nowMs,
     pausedMs: 0,

@@ -12,13 +12,16 @@ const CONTINUOUS_UPDATES: Location.LocationOptions = {
   distanceInterval: 0,
 };
 
+let wasPromptRefused = false;
+
 async function resolveAccess(
   permission: Location.LocationPermissionResponse,
 ): Promise<LocationAccess> {
   // Checked first: iOS reports the permission as denied while Location Services are off.
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-  if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (!permission.granted) return 'denied';
+  // Android also reports an expired "only this time" grant as denied, and can then prompt again.
+  if (!permission.granted)
+    return permission.canAskAgain && !wasPromptRefused ? 'undetermined' : 'denied';
   const isApproximate =
     permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
   return isApproximate ? 'approximate' : 'granted';
@@ -30,7 +33,9 @@ export const nativeLocation: LocationAdapter = {
   },
 
   async requestAccess() {
-    return resolveAccess(await Location.requestForegroundPermissionsAsync());
+    const permission = await Location.requestForegroundPermissionsAsync();
+    wasPromptRefused = !permission.granted;
+    return resolveAccess(permission);
   },
 
   async requestBackgroundAccess() {

@@ -7,7 +7,7 @@ export const recording: typeof french = {
     unavailable: 'Your position can’t be found right now. Try again under open sky.',
   },
   access: {
-    undetermined: {
+    required: {
       title: 'Lacet needs your location',
       body: 'It shows where you are on the map and records your activity. Tracking stops as soon as you finish.',
     },
@@ -20,13 +20,13 @@ export const recording: typeof french = {
       body: 'Turn it on in your phone’s settings. GPS works without a network, even in airplane mode.',
     },
     planRoute: 'Plan a route',
-    notRecorded: 'Your track is no longer being recorded.',
+    lostTitle: 'Location unavailable',
+    lostBody: 'Turn precise location back on.',
   },
   gps: {
     searching: 'Searching for GPS…',
     weak: 'Weak signal',
     good: 'GPS ready',
-    withAccuracy: '{{status}} · {{accuracy}}',
     accuracy: '± {{distance}}',
     weakTitle: 'Weak GPS signal',
     searchingTitle: 'Waiting for GPS',
@@ -42,15 +42,15 @@ export const recording: typeof french = {
     overline: 'Ready to go',
     freeTitle: 'Free activity',
     freeDescription: 'Lacet records your track, even with no network.',
-    distanceToStart: 'start {{distance}} away',
-    route: 'Route',
-    noRoute: 'None',
+    distanceToStart: 'starts {{distance}} away',
+    atStart: 'starts here',
     direction: 'Direction',
     forward: 'As drawn',
     reversed: 'Reversed',
     mapAvailable: 'Map available offline',
     mapMissing: 'Map not downloaded',
-    mapMissingOffline: 'Guidance without a base map',
+    mapMissingOffline: 'Map not downloaded: guidance works, without a base map.',
+    mapDownloading: 'Downloading the map… {{progress}}',
     download: 'Download',
     start: 'Start recording',
     startFailed: 'Recording did not start. Check your location settings and free storage.',
@@ -60,19 +60,25 @@ export const recording: typeof french = {
   },
   routePicker: {
     title: 'Follow a route',
-    empty: 'You have no route to follow yet.',
+    empty: 'No route to follow yet',
+    showAll: 'See all my routes',
   },
-  defaultName: '{{sport}} on {{date}}',
+  defaultName: {
+    hike: 'Hike on {{date}}',
+    trail: 'Trail run on {{date}}',
+    bike: 'Ride on {{date}}',
+    other: 'Activity on {{date}}',
+  },
   permissions: {
     title: 'Phone in your pocket',
+    subtitle: 'Your phone will ask you for two permissions.',
     locationTitle: 'Background location',
     locationBody:
       'To record with the screen off, only during your activities. If you decline, recording still starts.',
     notificationsTitle: 'Notifications',
     notificationsBody:
       'To warn you when you leave the route. If you decline, no alert will sound in your pocket.',
-    notificationsOff: 'Notifications are off',
-    notificationsOffBody: 'No alert will sound in your pocket.',
+    notificationsOff: 'Notifications are off: no alert will sound in your pocket.',
   },
   live: {
     remaining: 'Remaining',
@@ -89,8 +95,7 @@ export const recording: typeof french = {
     pausedBody: 'Time and distance are not counted.',
     arrivedTitle: 'You have arrived!',
     arrivedBody: 'Finish to save your activity.',
-    saveFailedTitle: 'Unable to save',
-    saveFailedBody: 'Free up storage without closing Lacet.',
+    saveFailed: 'Your track is no longer being saved. Free up storage without closing Lacet.',
   },
   finishDialog: {
     title: 'Finish this activity?',
@@ -98,7 +103,7 @@ export const recording: typeof french = {
   },
   recovery: {
     title: 'Resume your activity?',
-    body: 'Lacet closed during “{{name}}”. Your track was kept: {{distance}} in {{duration}}.',
+    body: 'Lacet closed during “{{name}}”. Your track was kept.',
   },
   offRoute: {
     leftTitle: 'You are off route',

@@ -5,8 +5,8 @@ export const recording = {
     unavailable: 'Position introuvable pour l’instant. Réessayez à ciel ouvert.',
   },
   access: {
-    undetermined: {
-      title: 'Lacet a besoin de votre position',
+    required: {
+      title: 'Lacet a besoin\nde votre position',
       body: 'Elle sert à vous situer sur la carte et à enregistrer votre sortie. Le suivi s’arrête dès que vous terminez.',
     },
     approximate: {
@@ -18,13 +18,13 @@ export const recording = {
       body: 'Activez-la dans les réglages du téléphone. Le GPS fonctionne sans réseau, même en mode avion.',
     },
     planRoute: 'Tracer un itinéraire',
-    notRecorded: 'Votre trace ne s’enregistre plus.',
+    lostTitle: 'Position indisponible',
+    lostBody: 'Réactivez la position exacte.',
   },
   gps: {
     searching: 'Recherche du GPS…',
     weak: 'Signal faible',
     good: 'GPS prêt',
-    withAccuracy: '{{status}} · {{accuracy}}',
     accuracy: '± {{distance}}',
     weakTitle: 'Signal GPS faible',
     searchingTitle: 'En attente du GPS',
@@ -41,14 +41,14 @@ export const recording = {
     freeTitle: 'Sortie libre',
     freeDescription: 'Lacet enregistre votre trace, même sans réseau.',
     distanceToStart: 'départ à {{distance}}',
-    route: 'Itinéraire',
-    noRoute: 'Aucun',
+    atStart: 'départ ici',
     direction: 'Sens',
     forward: 'Celui du tracé',
     reversed: 'Inverse',
     mapAvailable: 'Carte disponible hors ligne',
     mapMissing: 'Carte non téléchargée',
-    mapMissingOffline: 'Guidage sans fond de carte',
+    mapMissingOffline: 'Carte non téléchargée : le guidage fonctionne, sans fond de carte.',
+    mapDownloading: 'Téléchargement de la carte… {{progress}}',
     download: 'Télécharger',
     start: 'Démarrer la sortie',
     startFailed: 'L’enregistrement n’a pas démarré. Vérifiez la localisation et l’espace libre.',
@@ -59,19 +59,25 @@ export const recording = {
   },
   routePicker: {
     title: 'Suivre un itinéraire',
-    empty: 'Vous n’avez pas encore de parcours à suivre.',
+    empty: 'Aucun parcours à suivre pour l’instant',
+    showAll: 'Voir tous mes parcours',
   },
-  defaultName: '{{sport}} du {{date}}',
+  defaultName: {
+    hike: 'Randonnée du {{date}}',
+    trail: 'Trail du {{date}}',
+    bike: 'Sortie vélo du {{date}}',
+    other: 'Sortie du {{date}}',
+  },
   permissions: {
     title: 'Téléphone en poche',
+    subtitle: 'Votre téléphone va vous demander deux autorisations.',
     locationTitle: 'Position en arrière-plan',
     locationBody:
       'Pour enregistrer écran éteint, seulement pendant vos sorties. Si vous refusez, la sortie démarre quand même.',
     notificationsTitle: 'Notifications',
     notificationsBody:
       'Pour vous prévenir si vous quittez l’itinéraire. Si vous refusez, aucune alerte ne sonnera dans votre poche.',
-    notificationsOff: 'Notifications désactivées',
-    notificationsOffBody: 'Aucune alerte ne sonnera dans votre poche.',
+    notificationsOff: 'Notifications désactivées : aucune alerte ne sonnera dans votre poche.',
   },
   live: {
     remaining: 'Restant',
@@ -88,8 +94,7 @@ export const recording = {
     pausedBody: 'Ni le temps ni la distance ne comptent.',
     arrivedTitle: 'Vous voilà à l’arrivée !',
     arrivedBody: 'Terminez pour enregistrer la sortie.',
-    saveFailedTitle: 'Sauvegarde impossible',
-    saveFailedBody: 'Libérez de l’espace sans fermer Lacet.',
+    saveFailed: 'La trace n’est plus sauvegardée. Libérez de l’espace sans fermer Lacet.',
   },
   finishDialog: {
     title: 'Terminer la sortie ?',
@@ -97,7 +102,7 @@ export const recording = {
   },
   recovery: {
     title: 'Reprendre votre sortie ?',
-    body: 'Lacet s’est fermé pendant « {{name}} ». Votre trace est conservée : {{distance}} en {{duration}}.',
+    body: 'Lacet s’est fermé pendant « {{name}} ». Votre trace est conservée.',
   },
   offRoute: {
     leftTitle: 'Vous quittez l’itinéraire',

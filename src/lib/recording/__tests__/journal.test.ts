@@ -1,0 +1,30 @@
+import { buildFixSequence } from '@test/fixBuilders';
+import { buildOuting } from '@test/outingBuilders';
+
+import { type JournalEntry, parseJournal, serializeJournalEntry } from '../journal';
+
+function buildEntry(startMs: number): JournalEntry {
+  const { track, guidance, lastFix } = buildOuting(buildFixSequence({ startMs, durationS: 3 }));
+  return { points: track.tail, guidance, lastFix };
+}
+
+it('reads back its entries in order', () => {
+  const entries = [buildEntry(0), buildEntry(30_000)];
+
+  expect(parseJournal(entries.map(serializeJournalEntry).join(''))).toEqual(entries);
+});
+
+it('loses only the truncated entry, wherever the write was cut', () => {
+  const firstEntry = buildEntry(0);
+  const lastEntry = buildEntry(60_000);
+  const interruptedText = serializeJournalEntry(buildEntry(30_000));
+
+  for (let length = 0; length < interruptedText.length; length++) {
+    const text =
+      serializeJournalEntry(firstEntry) +
+      interruptedText.slice(0, length) +
+      serializeJournalEntry(lastEntry);
+
+    expect(parseJournal(text)).toEqual([firstEntry, lastEntry]);
+  }
+});
