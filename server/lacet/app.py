@@ -22,6 +22,7 @@ from lacet.openapi import configure_openapi
 from lacet.places.views import blueprint as places_blueprint
 from lacet.routes.views import blueprint as routes_blueprint
 from lacet.settings import Settings
+from lacet.sharing.association import blueprint as association_blueprint
 from lacet.sharing.views import blueprint as sharing_blueprint
 from lacet.snapping.views import blueprint as snapping_blueprint
 from lacet.tiles.views import blueprint as tiles_blueprint
@@ -33,6 +34,7 @@ DEFAULT_MAX_BODY_SIZE_BYTES = 6 * 1024 * 1024
 
 BLUEPRINTS = (
     accounts_blueprint,
+    association_blueprint,
     community_blueprint,
     elevation_blueprint,
     health_blueprint,
