@@ -7,3 +7,5 @@ worker_connections = 2000
 keepalive = 75
 # Event streams never end by themselves, so a restart always waits this long. Clients reconnect.
 graceful_timeout = 10
+# Its default path is shared by every instance that the same user runs.
+control_socket_disable = True

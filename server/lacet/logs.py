@@ -41,6 +41,9 @@ def configure_logging(settings: Settings, stream: TextIO = sys.stderr) -> None:
     logging.getLogger("lacet").setLevel(settings.log_level)
     # Celery's default format includes the exception's message.
     celery.app.trace.LOG_FAILURE = "Task %(name)s[%(id)s] %(description)s"
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    gunicorn_logger.handlers = [handler]
+    gunicorn_logger.addFilter(_redact_gunicorn_record)
 
 
 def register_request_logging(app: Flask) -> None:
@@ -67,6 +70,13 @@ def _format_exception(exception_info: ExcInfo) -> str:
     exception_type, _, exception_traceback = exception_info
     frames = "".join(traceback.format_tb(exception_traceback))
     return f"{frames}{exception_type.__module__}.{exception_type.__qualname__}"
+
+
+def _redact_gunicorn_record(record: logging.LogRecord) -> bool:
+    """gunicorn's `handle_error` logs the client's address and the request line."""
+    if record.funcName == "handle_error":
+        record.msg, record.args = "request_not_handled", None
+    return True
 
 
 def _record_start_time() -> None:

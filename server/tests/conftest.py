@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import socket
 from collections.abc import Iterator
 from pathlib import Path
 
@@ -145,3 +146,11 @@ def celery_worker(app: APIFlask) -> Iterator[None]:
     """A worker thread that consumes every queue through Redis."""
     with start_worker(get_celery_app(app), perform_ping_check=False):
         yield
+
+
+@pytest.fixture
+def closed_port() -> Iterator[int]:
+    """A loopback port that refuses connections: it is reserved, but nothing listens on it."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]

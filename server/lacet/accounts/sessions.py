@@ -14,7 +14,6 @@ from lacet.digests import compute_digest
 from lacet.errors import ErrorCode, ServiceError
 
 SESSION_LIFETIME = timedelta(days=365)
-JWT_ALGORITHM = "HS256"
 
 
 @dataclass(frozen=True)
@@ -31,7 +30,7 @@ def create_session_token(user: User) -> str:
     db.session.add(device_session)
     db.session.commit()
     claims = {"sub": str(user.id), "jti": str(device_session.id), "exp": device_session.expires_at}
-    return jwt.encode(claims, _get_signing_key(), JWT_ALGORITHM)
+    return jwt.encode(claims, _get_signing_key())
 
 
 def authenticate_token(token: str) -> AuthenticatedSession:
@@ -70,11 +69,11 @@ def _build_active_condition(session_id: UUID) -> Exists:
 def _decode_token(token: str) -> tuple[UUID, UUID]:
     try:
         # The row decides expiry, so that an expired token still learns of an account deletion.
-        claims = jwt.decode(token, _get_signing_key(), [JWT_ALGORITHM], {"verify_exp": False})
+        claims = jwt.decode(token, _get_signing_key(), options={"verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise ServiceError(ErrorCode.UNAUTHORIZED, "the bearer token is invalid") from error
     return UUID(claims["sub"]), UUID(claims["jti"])
 
 
-def _get_signing_key() -> str:
-    return compute_digest("signing-key", "session-token")
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.load(compute_digest("signing-key", "session-token"), "HS256")

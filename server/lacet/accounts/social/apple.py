@@ -58,4 +58,5 @@ class AppleTokenClient:
             "iat": issued_at,
             "exp": issued_at + CLIENT_SECRET_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key, "ES256", headers={"kid": self.key_id})
+        signing_key = jwt.Key.load(self.private_key, "ES256")
+        return jwt.encode(claims, signing_key, headers={"kid": self.key_id})

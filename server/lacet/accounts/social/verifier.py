@@ -39,7 +39,8 @@ class OidcTokenVerifier:
     def verify_id_token(self, id_token: str, nonce: str) -> VerifiedIdentity:
         try:
             claims = self._decode_claims(id_token, nonce)
-        except (AuthlibBaseError, JoseError, ValueError) as error:
+        # joserfc raises TypeError or ValueError for some malformed headers.
+        except (AuthlibBaseError, JoseError, TypeError, ValueError) as error:
             raise ServiceError(
                 ErrorCode.SOCIAL_TOKEN_INVALID, f"idToken is invalid: {type(error).__name__}"
             ) from error
