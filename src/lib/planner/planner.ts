@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiErrorCode } from '@/lib/api/errors';
 import { MAX_POINT_COUNT } from '@/lib/routes/limits';
 import type { RouteFormValues } from '@/lib/routes/routeFormSchema';
+import type { Coordinate } from '@/lib/routes/types';
 
 import { createHistory, type History, pushState, redoState, undoState } from './history';
 import { countPlanPoints, type Plan } from './plan';
@@ -15,6 +16,7 @@ export interface PlannerState {
   formValues: RouteFormValues;
   isSnapEnabled: boolean;
   selectedWaypointId: number | null;
+  scrubbedCoordinate: Coordinate | null;
   /** Why a leg stayed straight. Cleared by the next edit. */
   snapErrorCode: ApiErrorCode | null;
   /** True while a snap or elevation request is in flight. */
@@ -30,6 +32,7 @@ export function createPlanner(draft: PlannerDraft, { isRestored = false } = {}) 
     formValues: draft.formValues,
     isSnapEnabled: draft.isSnapEnabled,
     selectedWaypointId: null,
+    scrubbedCoordinate: null,
     snapErrorCode: null,
     isResolving: false,
   }));
@@ -40,6 +43,7 @@ export function createPlanner(draft: PlannerDraft, { isRestored = false } = {}) 
 
   return {
     store,
+    target: draft.target,
 
     /** A plan may pass `MAX_POINT_COUNT`, which blocks saving, but then grows no further. */
     editPlan(edit: PlanEdit) {
@@ -54,6 +58,8 @@ export function createPlanner(draft: PlannerDraft, { isRestored = false } = {}) 
     undoEdit: () => setHistory(undoState(store.getState().history)),
     redoEdit: () => setHistory(redoState(store.getState().history)),
     selectWaypoint: (selectedWaypointId: number | null) => store.setState({ selectedWaypointId }),
+    setScrubbedCoordinate: (scrubbedCoordinate: Coordinate | null) =>
+      store.setState({ scrubbedCoordinate }),
     setSnapEnabled: (isSnapEnabled: boolean) =>
       store.setState({ isSnapEnabled, snapErrorCode: null }),
 
@@ -63,7 +69,7 @@ export function createPlanner(draft: PlannerDraft, { isRestored = false } = {}) 
 
     hasChanges(): boolean {
       const { history, formValues } = store.getState();
-      if (history.present.waypoints.length === 0 && draft.target.type === 'create') return false;
+      if (history.present.waypoints.length === 0 && draft.target.type !== 'update') return false;
       return isRestored || history.past.length > 0 || !shallow(formValues, draft.formValues);
     },
 

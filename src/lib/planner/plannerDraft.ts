@@ -10,7 +10,7 @@ export type PlannerParams = { routeId?: string; communityId?: string; shareToken
 
 export type SaveTarget =
   /** `routeId` is chosen up front, so that saving a draft twice cannot duplicate the route. */
-  | { type: 'create'; routeId: string; sourceRouteId: string | null }
+  | { type: 'create' | 'copy'; routeId: string; sourceRouteId: string | null }
   /** `base` is the version that the planner opened, from which sync detects a conflict. */
   | { type: 'update'; base: RouteRecord };
 
@@ -48,7 +48,7 @@ export function createCopyDraft(
   { newRouteId, sourceRouteId }: CopyOptions,
 ): PlannerDraft {
   return {
-    target: { type: 'create', routeId: newRouteId, sourceRouteId },
+    target: { type: 'copy', routeId: newRouteId, sourceRouteId },
     formValues: {
       name,
       sport,

@@ -1,1 +1,72 @@
-export const planner = {};
+export const planner = {
+  close: 'Quitter le tracé',
+  locate: 'Ma position',
+  followTrails: 'Suivre les sentiers',
+  undo: 'Annuler',
+  redo: 'Rétablir',
+  addPlace: 'Ajouter au tracé',
+  hint: {
+    start: { title: 'Placez votre départ', message: 'Touchez la carte ou cherchez un lieu.' },
+    next: {
+      title: 'Touchez la prochaine étape',
+      message: 'Un itinéraire compte au moins 2 points.',
+    },
+  },
+  sport: {
+    button: 'Sport : {{sport}}',
+    title: 'Sport',
+    subtitle: 'Il règle la durée estimée et le choix des prochains chemins.',
+    hike: 'Par les sentiers, au pas du marcheur.',
+    trail: 'Par les sentiers, en courant.',
+    bike: 'Routes et pistes, sans escaliers.',
+    other: 'Comme en randonnée.',
+  },
+  actions: {
+    list_one: '{{count}} point',
+    list_other: '{{count}} points',
+    closeLoop: 'Boucler',
+    outAndBack: 'Aller-retour',
+    reverse: 'Inverser',
+  },
+  waypoint: {
+    start: 'Départ',
+    via: 'Point {{number}}',
+    finish: 'Arrivée',
+    backAtStart: 'retour au départ',
+    delete: 'Supprimer le point {{number}}',
+    insertAfter: 'Insérer un point après le point {{number}}',
+  },
+  list: {
+    title: 'Points de passage',
+    hint: 'Faites glisser pour changer l’ordre.',
+    moveUp: 'Monter dans la liste',
+    moveDown: 'Descendre dans la liste',
+    clear: 'Tout effacer',
+  },
+  straightLeg: {
+    offline: 'Hors connexion : les nouveaux tronçons restent en ligne droite.',
+    network_error: 'Connexion impossible : ce tronçon reste en ligne droite.',
+    snap_no_way_nearby:
+      'Aucun sentier près d’un des deux points : ce tronçon reste en ligne droite.',
+    snap_no_connection:
+      'Aucun sentier ne relie ces deux points : ce tronçon reste en ligne droite.',
+    snap_leg_too_long: 'Ce tronçon est trop long pour suivre les sentiers. Ajoutez une étape.',
+    unavailable: 'Le calcul par les sentiers ne répond pas : ce tronçon reste en ligne droite.',
+  },
+  alpineWarning:
+    'Passage alpin (T4 ou plus) entre les points {{from}} et {{to}} : terrain exposé, expérience requise.',
+  tooManyPoints: 'Ce tracé dépasse {{limit}} points GPS. Raccourcissez-le pour l’enregistrer.',
+  save: {
+    route: 'Enregistrer l’itinéraire',
+    copy: 'Enregistrer une copie',
+    copyNotice: 'Vous créez un nouvel itinéraire. Le parcours d’origine ne change pas.',
+    done: 'Itinéraire enregistré',
+  },
+  draft: {
+    restored: 'Votre brouillon a été retrouvé',
+    failed: 'Le brouillon n’a pas pu être conservé. Libérez de l’espace sur l’appareil.',
+    untitled: 'Un itinéraire n’est pas encore enregistré.',
+    named: 'Brouillon non enregistré : {{name}}',
+    resume: 'Reprendre',
+  },
+};

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { ElevationProfile } from '@/components/elevation/ElevationProfile';
+import { MapSheet } from '@/components/map/MapSheet';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Stat, StatRow } from '@/components/ui/Stat';
+import { useFormatter } from '@/lib/format/useFormatter';
+import type { Planner } from '@/lib/planner/planner';
+import { usePlanStats } from '@/lib/planner/usePlanStats';
+import { MAX_POINT_COUNT } from '@/lib/routes/limits';
+
+import { PlanActions } from './PlanActions';
+import { PlannerHint } from './PlannerHint';
+
+const SNAP_POINTS = ['header', 'content'] as const;
+const SHORT_SCREEN_HEIGHT = 720;
+const PROFILE_HEIGHTS = { regular: 92, short: 64 };
+
+interface PlannerSheetProps {
+  planner: Planner;
+  onOpenList: () => void;
+  onSave: () => void;
+}
+
+export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps) {
+  const { t } = useTranslation(['planner', 'common']);
+  const { formatDistance, formatDuration, formatElevation, formatNumber } = useFormatter();
+  const stats = usePlanStats(planner);
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const profileHeight = isShortScreen ? PROFILE_HEIGHTS.short : PROFILE_HEIGHTS.regular;
+
+  const header = (
+    <StatRow>
+      <Stat label={t('common:stats.distance')} value={formatDistance(stats.distanceM)} />
+      <Stat label={t('common:stats.climb')} value={formatElevation(stats.climbM)} />
+      <Stat label={t('common:stats.descent')} value={formatElevation(stats.descentM)} />
+      <Stat label={t('common:stats.estimatedDuration')} value={formatDuration(stats.durationS)} />
+    </StatRow>
+  );
+  const footer = (
+    <>
+      {stats.sizeError === 'tooManyPoints' && (
+        <FieldError message={t('tooManyPoints', { limit: formatNumber(MAX_POINT_COUNT) })} />
+      )}
+      <Button
+        label={t(planner.target.type === 'copy' ? 'save.copy' : 'save.route')}
+        isDisabled={stats.sizeError !== null}
+        onPress={onSave}
+      />
+    </>
+  );
+
+  return (
+    <MapSheet snapPoints={SNAP_POINTS} initialIndex={1} header={header} footer={footer}>
+      {stats.sizeError === 'tooFewPoints' ? (
+        <PlannerHint hasStart={stats.points.length > 0} minHeight={profileHeight} />
+      ) : (
+        <ElevationProfile
+          points={stats.points}
+          height={profileHeight}
+          isLoading={stats.isResolving}
+          onScrub={planner.setScrubbedCoordinate}
+        />
+      )}
+      <PlanActions planner={planner} onOpenList={onOpenList} />
+    </MapSheet>
+  );
+}
