@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -7,9 +6,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalLayer } from '@/components/ui/overlay/ModalLayer';
 import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useToast } from '@/components/ui/useToast';
-import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
 import { darkColors } from '@/lib/theme/colors';
 import { mapColors, spacing } from '@/lib/theme/tokens';
 
@@ -100,13 +98,8 @@ export function PhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoVi
 function RemovePhotoButton({ onRemove }: { onRemove: () => Promise<void> }) {
   const { t } = useTranslation('photos');
   const confirm = useConfirm();
-  const { showError } = useToast();
-  const getErrorMessage = useErrorMessage();
-  // `mutate` calls the latest `onRemove`: an upload can change the photo's key during the dialog.
-  const { mutate, isPending } = useMutation({
-    mutationFn: onRemove,
-    onError: (error) => showError(getErrorMessage(error)),
-  });
+  // `run` calls the latest `onRemove`: an upload can change the photo's key during the dialog.
+  const { run, isPending } = useAction(onRemove);
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({
@@ -115,7 +108,7 @@ function RemovePhotoButton({ onRemove }: { onRemove: () => Promise<void> }) {
       confirmLabel: t('removeConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) mutate();
+    if (isConfirmed) run();
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { joinLabels } from '@/lib/format/joinLabels';
 import { isLocalMediaKey } from '@/lib/media/mediaLibrary';
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 
@@ -27,10 +28,9 @@ function describePendingChanges(t: TFunction<'sync'>, route: RouteRecord): strin
   if (route.deleted) return t('changes.deleted');
   const isNew = route.revision === null;
   const photoCount = route.photoKeys.filter(isLocalMediaKey).length;
-  const changes = [
+  return joinLabels([
     route.hasPendingContent && t(isNew ? 'changes.created' : 'changes.edited'),
     route.hasPendingVisibility && !isNew && t('changes.visibility'),
     photoCount > 0 && t('changes.photos', { count: photoCount }),
-  ];
-  return changes.filter(Boolean).join(' · ');
+  ]);
 }

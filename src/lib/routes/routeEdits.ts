@@ -22,6 +22,7 @@ export interface NewRoute
 }
 
 export type ContentChanges = Partial<RouteDetails & { track: RouteTrack; photoKeys: string[] }>;
+export type RouteUpdate = ContentChanges & Partial<RouteSharing>;
 
 export interface EditContext {
   createId: () => string;
@@ -91,36 +92,37 @@ export function applySharingEdit(
   changes: Partial<RouteSharing>,
   context: EditContext,
 ): RouteRecord {
-  const changedFields = selectChangedSharing(record, changes);
-  if (Object.keys(changedFields).length === 0) return record;
+  const { visibility = record.visibility, isPrivacyTrimEnabled = record.isPrivacyTrimEnabled } =
+    changes;
+  if (visibility === record.visibility && isPrivacyTrimEnabled === record.isPrivacyTrimEnabled) {
+    return record;
+  }
   return {
     ...record,
-    ...changedFields,
     ...PENDING_STATE,
+    visibility,
+    isPrivacyTrimEnabled,
     visibilityEditIds: [...record.visibilityEditIds, context.createId()],
     hasPendingVisibility: true,
   };
 }
 
-export function selectChangedSharing(
-  base: RouteSharing,
-  {
-    visibility = base.visibility,
-    isPrivacyTrimEnabled = base.isPrivacyTrimEnabled,
-  }: Partial<RouteSharing>,
-): Partial<RouteSharing> {
-  return {
-    ...(visibility !== base.visibility && { visibility }),
-    ...(isPrivacyTrimEnabled !== base.isPrivacyTrimEnabled && { isPrivacyTrimEnabled }),
-  };
+/** A form repeats the values of `base` that the user did not touch. */
+export function omitUnchangedFields(base: RouteRecord, changes: RouteUpdate): RouteUpdate {
+  const baseValues = new Map<string, unknown>(Object.entries(base));
+  return Object.fromEntries(
+    Object.entries(changes).filter(([field, value]) => value !== baseValues.get(field)),
+  );
 }
 
-export function hasContentChanges(base: RouteRecord, changes: ContentChanges): boolean {
-  const fields = ['name', 'sport', 'description', 'photoKeys'] as const;
-  return (
-    changes.track !== undefined ||
-    fields.some((field) => changes[field] !== undefined && changes[field] !== base[field])
-  );
+export function hasContentChanges({
+  name,
+  sport,
+  description,
+  track,
+  photoKeys,
+}: ContentChanges): boolean {
+  return [name, sport, description, track, photoKeys].some((value) => value !== undefined);
 }
 
 /** False when another content version replaced `base` after it was read. */

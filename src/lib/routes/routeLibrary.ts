@@ -11,7 +11,8 @@ import {
   hasContentChanges,
   isDescendantOf,
   type NewRoute,
-  selectChangedSharing,
+  omitUnchangedFields,
+  type RouteUpdate,
 } from './routeEdits';
 import {
   RouteNotFoundError,
@@ -21,7 +22,6 @@ import {
 } from './routeRecord';
 import { createRouteRepository } from './routeRepository';
 
-export type RouteChanges = ContentChanges & Partial<RouteSharing>;
 export type RouteLibrary = ReturnType<typeof createRouteLibrary>;
 
 interface RouteLibraryDependencies {
@@ -66,14 +66,14 @@ export function createRouteLibrary({
     return runExclusively(() => saveRecord(applyEdit(requireRoute(routeId))));
   }
 
-  async function saveChanges(base: RouteRecord, changes: RouteChanges): Promise<RouteRecord> {
+  async function saveChanges(base: RouteRecord, changes: RouteUpdate): Promise<RouteRecord> {
     // Only a change that carries a track can restore a route that was deleted meanwhile.
     const current = changes.track ? (repository.getRecord(base.id) ?? base) : requireRoute(base.id);
-    // A form repeats the sharing values of `base`, which must not undo a newer choice.
-    const record = applySharingEdit(current, selectChangedSharing(base, changes), context);
-    if (!hasContentChanges(base, changes)) return saveRecord(record);
+    const changedFields = omitUnchangedFields(base, changes);
+    const record = applySharingEdit(current, changedFields, context);
+    if (!hasContentChanges(changedFields)) return saveRecord(record);
     if (isDescendantOf(record, base)) {
-      return saveRecord(applyContentEdit(record, changes, context), changes.track);
+      return saveRecord(applyContentEdit(record, changedFields, context), changes.track);
     }
     if (record.hasPendingContent) return saveAsNewRoute(record, changes);
 
@@ -124,7 +124,7 @@ export function createRouteLibrary({
      * `base` is the record that the user started from. If the route changed or was deleted since,
      * both versions are kept, and the resolved record can have a new id.
      */
-    updateRoute(base: RouteRecord, changes: RouteChanges): Promise<RouteRecord> {
+    updateRoute(base: RouteRecord, changes: RouteUpdate): Promise<RouteRecord> {
       return runExclusively(() => saveChanges(base, changes));
     },
 

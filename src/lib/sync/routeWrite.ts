@@ -41,12 +41,12 @@ export function buildRouteWrite(
 
 /** Adds no edit id: the fill belongs to the pending edit, so it cannot cause a conflict. */
 export async function fillWriteElevations(
-  { api }: SyncContext,
+  { api, signal }: SyncContext,
   write: RouteWrite,
 ): Promise<RouteWrite> {
   if (write.climbM !== null) return write;
   try {
-    const points = await fillElevations(api, write.points);
+    const points = await fillElevations(api, write.points, signal);
     const totals = computeClimbTotals(points);
     return totals.climbM === null ? write : { ...write, ...totals, points };
   } catch (error) {
