@@ -6,6 +6,7 @@ export interface AppConfig {
   googleMapsApiKey: string | null;
   googleWebClientId: string | null;
   googleIosClientId: string | null;
+  isAppleSignInEnabled: boolean;
   operatorName: string | null;
   operatorEmail: string | null;
 }

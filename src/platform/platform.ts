@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type {
   AppLifecycle,
@@ -12,6 +13,11 @@ import type {
   Uploader,
 } from './device';
 import type { DeviceFiles } from './files';
+import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
+import type { NotificationsAdapter } from './notifications';
+import type { OfflinePacks } from './offlinePacks';
+import type { SocialSignIn } from './socialSignIn';
 
 /** The device, as each entry point hands it to `createServices`. */
 export interface Platform {
@@ -22,7 +28,13 @@ export interface Platform {
   files: DeviceFiles;
   httpAdapter: AxiosAdapter;
   keyValueStorage: KeyValueStorage;
+  location: LocationAdapter;
+  map: MapAdapter;
+  notifications: NotificationsAdapter;
+  offlinePacks: OfflinePacks;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   shareSheet: ShareSheet;
+  socialSignIn: SocialSignIn;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;
   uploader: Uploader;

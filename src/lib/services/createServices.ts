@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '@/lib/api/client';
@@ -47,6 +48,7 @@ export function createServices(platform: Platform, config: AppConfig): Services 
     api: createAuthenticatedClient(() => session.getToken()),
     network: createNetwork(platform),
     queryClient: createQueryClient(),
+    createId: randomUUID,
   };
 
   preferences.store.subscribe(({ language }) => {

@@ -19,6 +19,8 @@ export interface CoreServices {
   queryClient: QueryClient;
   /** Records that belong to no account. */
   deviceRecords: RecordStore;
+  /** Returns a new UUID. */
+  createId: () => string;
 }
 
 /** Its `api` keeps this user's token, so a late request never runs as the next account. */

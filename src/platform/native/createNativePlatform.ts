@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import { fetch } from 'expo/fetch';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Platform } from '@/platform/platform';
 
@@ -12,8 +13,14 @@ import { nativeShareSheet } from './nativeShareSheet';
 import { nativeSystemSettings } from './nativeSystemSettings';
 import { nativeTokenStorage } from './nativeTokenStorage';
 import { nativeUploader } from './nativeUploader';
+import { nativeLocation } from './nativeLocation';
+import { nativeMap } from './nativeMap';
+import { createNativeNotifications } from './createNativeNotifications';
+import { nativeOfflinePacks } from './nativeOfflinePacks';
+import { createNativeSocialSignIn } from './createNativeSocialSignIn';
+import type { AppConfig } from '@/platform/config';
 
-export function createNativePlatform(): Platform {
+export function createNativePlatform(config: AppConfig): Platform {
   return {
     appLifecycle: nativeAppLifecycle,
     backButton: nativeBackButton,
@@ -23,7 +30,13 @@ export function createNativePlatform(): Platform {
     // Expo's fetch rejects the `{uri}` parts of an upload; XMLHttpRequest streams them.
     httpAdapter: getAdapter('xhr'),
     keyValueStorage: AsyncStorage,
+    location: nativeLocation,
+    map: nativeMap,
+    notifications: createNativeNotifications(),
+    offlinePacks: nativeOfflinePacks,
+    SafeAreaProvider,
     shareSheet: nativeShareSheet,
+    socialSignIn: createNativeSocialSignIn(config),
     systemSettings: nativeSystemSettings,
     tokenStorage: nativeTokenStorage,
     uploader: nativeUploader,

@@ -24,6 +24,7 @@ export function readNativeConfig(): AppConfig {
     googleMapsApiKey: readSetting('googleMapsApiKey'),
     googleWebClientId: readSetting('googleWebClientId'),
     googleIosClientId: readSetting('googleIosClientId'),
+    isAppleSignInEnabled: Constants.expoConfig?.ios?.usesAppleSignIn === true,
     operatorName: readSetting('operatorName'),
     operatorEmail: readSetting('operatorEmail'),
   };

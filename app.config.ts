@@ -1,0 +1,143 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { ios as permissionTexts } from './assets/locales/fr.json';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'fr.lacet.app';
+const ACCENT_COLOR = '#B4532A';
+const GPX_UTI = 'com.topografix.gpx';
+const GPX_MIME_TYPE = 'application/gpx+xml';
+// Mail and chat apps rarely know the GPX type.
+const OPENABLE_MIME_TYPES = [
+  GPX_MIME_TYPE,
+  'application/xml',
+  'text/xml',
+  'application/octet-stream',
+];
+
+const apiUrl = process.env.LACET_API_URL ? new URL(process.env.LACET_API_URL) : undefined;
+const shareLinkHosts = apiUrl?.protocol === 'https:' ? [apiUrl.hostname] : [];
+const googleIosClientId = process.env.LACET_GOOGLE_IOS_CLIENT_ID;
+
+if (process.env.EAS_BUILD_PROFILE === 'production' && !apiUrl) {
+  throw new Error('LACET_API_URL must be set for the production build profile');
+}
+
+const plugins: ExpoConfig['plugins'] = [
+  '@maplibre/maplibre-react-native',
+  ['expo-router', { sitemap: false }],
+  ['expo-secure-store', { faceIDPermission: false }],
+  ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/splash-icon.png',
+      imageWidth: 112,
+      backgroundColor: '#F7F7F4',
+      dark: { backgroundColor: '#0E100F' },
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+      locationAlwaysAndWhenInUsePermission:
+        permissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+      isIosBackgroundLocationEnabled: true,
+      isAndroidBackgroundLocationEnabled: true,
+      isAndroidForegroundServiceEnabled: true,
+    },
+  ],
+  [
+    'expo-image-picker',
+    {
+      photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+      cameraPermission: permissionTexts.NSCameraUsageDescription,
+      microphonePermission: false,
+    },
+  ],
+];
+
+if (googleIosClientId) {
+  const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
+  plugins.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
+}
+
+const config: ExpoConfig = {
+  name: 'Lacet',
+  slug: 'lacet',
+  scheme: 'lacet',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { fr: './assets/locales/fr.json', en: './assets/locales/en.json' },
+  plugins,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: process.env.LACET_APPLE_SIGN_IN === 'true',
+    associatedDomains: shareLinkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'fr',
+      CFBundleAllowMixedLocalizations: true,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'GPX',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [GPX_UTI],
+        },
+      ],
+      LSSupportsOpeningDocumentsInPlace: false,
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: GPX_UTI,
+          UTTypeDescription: 'GPX',
+          UTTypeConformsTo: ['public.xml'],
+          UTTypeTagSpecification: {
+            'public.filename-extension': ['gpx'],
+            'public.mime-type': [GPX_MIME_TYPE],
+          },
+        },
+      ],
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ACCENT_COLOR,
+    },
+    // expo-task-manager schedules persisted jobs, which crash without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: OPENABLE_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+      ...shareLinkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+      })),
+    ],
+  },
+  extra: {
+    apiUrl: apiUrl?.origin,
+    googleMapsApiKey: process.env.LACET_GOOGLE_MAPS_API_KEY,
+    googleWebClientId: process.env.LACET_GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId,
+    operatorName: process.env.LACET_OPERATOR_NAME,
+    operatorEmail: process.env.LACET_OPERATOR_EMAIL,
+  },
+};
+
+export default config;

@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { createServices } from '@/lib/services/createServices';
+
+import { createPreviewPlatform } from './createPreviewPlatform';
+import { installAirplaneMode } from './device/airplaneMode';
+import { previewConfig } from './previewConfig';
+import { PreviewShell } from './shell/PreviewShell';
+import { startSimulatedGps } from './location/simulatedLocation';
+
+installAirplaneMode(previewConfig.apiUrl);
+const services = createServices(createPreviewPlatform(), previewConfig);
+startSimulatedGps(services);
+
+function PreviewApp() {
+  return (
+    <PreviewShell>
+      <App services={services} />
+    </PreviewShell>
+  );
+}
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+
+import { useScreenOptions } from '@/components/navigation/useScreenOptions';
+import { OutingRecovery } from '@/components/recording/OutingRecovery';
+
+/** Keeps the tabs under a screen that a link opened, so that going back stays in the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout() {
+  const { stackOptions } = useScreenOptions();
+
+  return (
+    <>
+      <Stack screenOptions={stackOptions} />
+      <OutingRecovery />
+    </>
+  );
+}
