@@ -60,7 +60,7 @@ module.exports = defineConfig([
     'build/',
     'server/',
     '**/.expo/',
-    'dev/preview/public/',
+    'dev/preview/{dist,public}/',
     'src/lib/api/generated.ts',
   ]),
   expoConfig,

@@ -1,6 +1,14 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@maplibre', '@kayahr', '@shopify/flash-list', 'standard-navigation'];
+const ES_MODULE_PACKAGES = [
+  '@maplibre',
+  '@kayahr',
+  '@shopify/flash-list',
+  'flatbush',
+  'flatqueue',
+  'standard-navigation',
+  'tinyqueue',
+];
 
 /** @type {import('jest').Config} */
 module.exports = {
