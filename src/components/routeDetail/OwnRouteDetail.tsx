@@ -1,0 +1,61 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AddPhotosButton } from '@/components/photos/AddPhotosButton';
+import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { RouteRecord } from '@/lib/routes/routeRecord';
+import type { TrackPoint } from '@/lib/routes/types';
+import { useUserServices } from '@/lib/services/context';
+
+import { MissingElevationBanner } from './MissingElevationBanner';
+import { RouteActions } from './RouteActions';
+import { RouteBadges } from './RouteBadges';
+import { RouteDetailLayout } from './RouteDetailLayout';
+import { RouteMenu } from './RouteMenu';
+
+export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: TrackPoint[] }) {
+  const router = useRouter();
+  const { t } = useTranslation('routes');
+  const { routes } = useUserServices();
+
+  return (
+    <RouteDetailLayout
+      route={route}
+      points={points}
+      terrainHref={`/terrain?routeId=${route.id}`}
+      menuButton={<RouteMenu route={route} points={points} />}
+      byline={
+        <>
+          <RouteBadges route={route} />
+          <SyncNotice route={route} />
+        </>
+      }
+      footer={
+        <Button
+          label={t(route.kind === 'recorded' ? 'detail.followAgain' : 'detail.follow')}
+          icon="navigate"
+          onPress={() => router.push(`/follow?routeId=${route.id}`)}
+        />
+      }
+    >
+      {route.climbM === null && <MissingElevationBanner routeId={route.id} />}
+      <RouteActions route={route} points={points} />
+      {route.description !== '' && (
+        <Text selectable color="textSecondary">
+          {route.description}
+        </Text>
+      )}
+      <PhotoGallery
+        photos={route.photoKeys}
+        onRemove={(photoKey) => routes.removePhoto(route.id, photoKey)}
+      />
+      <AddPhotosButton
+        photoCount={route.photoKeys.length}
+        onAdd={(photoKeys) => routes.addPhotos(route.id, photoKeys)}
+      />
+    </RouteDetailLayout>
+  );
+}

@@ -1,0 +1,92 @@
+import { useRouter, type Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ElevationProfile } from '@/components/elevation/ElevationProfile';
+import { MapControlRow } from '@/components/map/MapControlRow';
+import { MapScreen } from '@/components/map/MapScreen';
+import { MapSheet } from '@/components/map/MapSheet';
+import { RouteEndpoints } from '@/components/map/RouteEndpoints';
+import { RouteLine } from '@/components/map/RouteLine';
+import { ScrubMarker } from '@/components/map/ScrubMarker';
+import { BackButton } from '@/components/ui/BackButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { isLoop } from '@/lib/geo/loop';
+import type { Bbox, Coordinate, RouteSummary, TrackPoint } from '@/lib/routes/types';
+
+import { RouteHeading } from './RouteHeading';
+import { RouteStats } from './RouteStats';
+
+const SNAP_POINTS = ['header', 0.62, 'full'] as const;
+
+interface RouteDetailLayoutProps {
+  route: RouteSummary & { bbox: Bbox };
+  points: TrackPoint[];
+  terrainHref: Href;
+  /** A round button in the top right corner. */
+  menuButton?: ReactNode;
+  /** Under the name: badges, or the author. */
+  byline: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function RouteDetailLayout({
+  route,
+  points,
+  terrainHref,
+  menuButton,
+  byline,
+  footer,
+  children,
+}: RouteDetailLayoutProps) {
+  const router = useRouter();
+  const { t } = useTranslation('routes');
+  const [scrubbedCoordinate, setScrubbedCoordinate] = useState<Coordinate | null>(null);
+
+  const header = (
+    <>
+      <View style={styles.heading}>
+        <RouteHeading route={route} isLoop={isLoop(points)} />
+        {byline}
+      </View>
+      <RouteStats route={route} />
+    </>
+  );
+
+  return (
+    <MapScreen
+      fitBbox={route.bbox}
+      hasCornerControlsOnly
+      topControls={
+        <MapControlRow>
+          <BackButton variant="map" />
+          {menuButton}
+        </MapControlRow>
+      }
+      bottomControls={
+        <MapControlRow justifyContent="flex-end">
+          <IconButton
+            variant="map"
+            label={t('detail.terrain')}
+            text={t('detail.terrainShort')}
+            onPress={() => router.push(terrainHref)}
+          />
+        </MapControlRow>
+      }
+      sheet={
+        <MapSheet snapPoints={SNAP_POINTS} initialIndex={1} header={header} footer={footer}>
+          <ElevationProfile points={points} onScrub={setScrubbedCoordinate} />
+          {children}
+        </MapSheet>
+      }
+    >
+      <RouteLine id="route" points={points} hasChevrons />
+      <RouteEndpoints points={points} />
+      <ScrubMarker coordinate={scrubbedCoordinate} />
+    </MapScreen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: 6 } });

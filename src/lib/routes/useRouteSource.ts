@@ -1,0 +1,47 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { ApiError } from '@/lib/api/errors';
+import {
+  usePublicRoute,
+  type PublicRoute,
+  type PublicRouteParams,
+} from '@/lib/community/usePublicRoute';
+import { useUserServices } from '@/lib/services/context';
+
+import { RouteNotFoundError, type RouteRecord, type RouteTrack } from './routeRecord';
+
+export type RouteSourceParams = PublicRouteParams & { routeId?: string };
+
+export type RouteSource =
+  | { status: 'none' }
+  | { status: 'loading' }
+  | { status: 'failed'; error: unknown; retry: () => void }
+  | { status: 'own'; route: RouteRecord; track: RouteTrack }
+  | { status: 'public'; route: PublicRoute; track: RouteTrack };
+
+/** Loads the route that a screen's parameters name. An own route stays as it was when opened. */
+export function useRouteSource({ routeId, ...publicParams }: RouteSourceParams): RouteSource {
+  const { routes } = useUserServices();
+  const publicQuery = usePublicRoute(publicParams);
+  const ownQuery = useQuery({
+    queryKey: ['routeSnapshot', routeId],
+    queryFn: routeId ? () => routes.loadRoute(routeId) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+
+  if (ownQuery.data)
+    return { status: 'own', route: ownQuery.data.record, track: ownQuery.data.track };
+  if (publicQuery.data)
+    return { status: 'public', route: publicQuery.data, track: publicQuery.data };
+
+  const { error, isFetching, refetch } = routeId ? ownQuery : publicQuery;
+  if (isFetching) return { status: 'loading' };
+  if (!error) return { status: 'none' };
+  return {
+    status: 'failed',
+    error: error instanceof RouteNotFoundError ? new ApiError('route_not_available') : error,
+    retry: () => void refetch(),
+  };
+}
