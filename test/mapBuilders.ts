@@ -1,7 +1,9 @@
+import type { Schema } from '@/lib/api/schema';
+
 export const AVERAGE_TILE_BYTES = 20_000;
 
 /** The body of `GET /tiles/style.json`. */
-export function buildTileStyle() {
+export function buildTileStyle(): Schema<'MapStyle'> {
   return {
     version: 8,
     center: [6.1, 45.2],

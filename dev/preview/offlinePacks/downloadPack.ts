@@ -1,5 +1,6 @@
-import { parseTileSource } from '@/lib/map/tileSourceApi';
+import type { Schema } from '@/lib/api/schema';
 import { buildTileUrl, getTileRanges, listTiles } from '@/lib/map/tiles';
+import { parseTileSource } from '@/lib/map/tileSourceApi';
 import type { OfflinePackDefinition, OfflinePackStatus } from '@/platform/offlinePacks';
 
 import { fetchTileResource } from '../map/tileRequests';
@@ -22,7 +23,7 @@ async function fetchWithRetry(url: string, signal: AbortSignal): Promise<Blob> {
 
 async function listTileUrls(definition: OfflinePackDefinition, signal: AbortSignal) {
   const styleBlob = await fetchWithRetry(definition.styleUrl, signal);
-  const { urlTemplate } = parseTileSource(JSON.parse(await styleBlob.text()));
+  const { urlTemplate } = parseTileSource(JSON.parse(await styleBlob.text()) as Schema<'MapStyle'>);
   const [west, south, east, north] = definition.bounds;
   return getTileRanges([south, west, north, east], definition.minTileZoom, definition.maxTileZoom)
     .flatMap(listTiles)

@@ -26,14 +26,16 @@ export const previewOfflinePacks: OfflinePacks = {
     });
   },
 
-  async pauseDownload(id) {
+  pauseDownload(id) {
     abortControllers.get(id)?.abort();
+    return Promise.resolve();
   },
 
-  async getStatus(id) {
+  getStatus(id) {
     const status = statuses.get(id);
-    if (!status) throw new Error(`No offline pack has id ${id}`);
-    return status;
+    return status
+      ? Promise.resolve(status)
+      : Promise.reject(new Error(`No offline pack has id ${id}`));
   },
 
   async deletePack(id) {

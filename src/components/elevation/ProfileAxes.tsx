@@ -16,7 +16,7 @@ export const DISTANCE_AXIS_HEIGHT = 18;
 const LABEL_HEIGHT = 14;
 const DISTANCE_LABEL_WIDTH = 60;
 const MIN_ELEVATION_TICK_GAP = 22;
-const MAX_DISTANCE_TICK_COUNT = 5;
+const MAX_DISTANCE_TICK_COUNT = 4;
 /** Ticks stop at this share of the distance, before they would touch the total's label. */
 const DISTANCE_TICK_LIMIT = 0.8;
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -8,6 +7,7 @@ import {
   type ElevationProfileData,
   type ProfileSample,
 } from '@/lib/elevationProfile/elevationProfile';
+import { joinLabels } from '@/lib/format/joinLabels';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { mapColors, radii, spacing } from '@/lib/theme/tokens';
@@ -39,7 +39,6 @@ export function ProfileDot({
 /** The scrubbed position, with a tooltip on the side of the plot that the curve leaves free. */
 export function ProfileCursor(props: CursorProps) {
   const { profile, sample, width } = props;
-  const { t } = useTranslation('map');
   const styles = useStyles();
   const { formatDistance, formatElevation } = useFormatter();
   const [tooltipWidth, setTooltipWidth] = useState(0);
@@ -59,10 +58,7 @@ export function ProfileCursor(props: CursorProps) {
         ]}
       >
         <Text variant="labelSmall" color="textInverse" numberOfLines={1}>
-          {t('profile.tooltip', {
-            distance: formatDistance(sample.distanceM).text,
-            elevation: formatElevation(sample.ele).text,
-          })}
+          {joinLabels([formatDistance(sample.distanceM).text, formatElevation(sample.ele).text])}
         </Text>
       </View>
       <ProfileDot {...props} color={mapColors.control} />

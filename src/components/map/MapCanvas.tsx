@@ -9,14 +9,13 @@ import { buildMapStyle } from '@/lib/map/mapStyle';
 import type { Bbox, Coordinate } from '@/lib/routes/types';
 import { useServices, useUserServices } from '@/lib/services/context';
 import { durationsMs } from '@/lib/theme/tokens';
-import type { MapCamera, MapCameraEvent, MapViewHandle, MapViewProps } from '@/platform/map';
+import type { MapCamera, MapCameraEvent, MapViewHandle } from '@/platform/map';
 
 import { useCameraController } from './cameraContext';
+import chevronImage from '../../../assets/map/chevron.png';
+import headingConeImage from '../../../assets/map/heading-cone.png';
 
-const IMAGES: MapViewProps['images'] = {
-  [IMAGE_NAMES.chevron]: require('../../../assets/map/chevron.png'),
-  [IMAGE_NAMES.headingCone]: require('../../../assets/map/heading-cone.png'),
-};
+const IMAGES = { [IMAGE_NAMES.chevron]: chevronImage, [IMAGE_NAMES.headingCone]: headingConeImage };
 
 /** `center` is the middle of the map's unobscured part; `bbox` covers the whole view. */
 export interface MapRegion extends MapCamera {

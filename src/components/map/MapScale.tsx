@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '@/components/ui/Text';
+import { joinLabels } from '@/lib/format/joinLabels';
 import { buildMeasure } from '@/lib/format/measure';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { getMetersPerPoint } from '@/lib/map/camera';
@@ -14,7 +14,6 @@ import { mapColors, spacing } from '@/lib/theme/tokens';
 import { useCameraState } from './cameraContext';
 
 export function MapScale() {
-  const { t } = useTranslation('map');
   const { formatNumber, unitSystem } = useFormatter();
   const { basemap } = useUserServices();
   const attribution = useStore(basemap.store, (state) => state.tileSource?.attribution);
@@ -32,7 +31,7 @@ export function MapScale() {
         allowFontScaling={false}
         style={styles.text}
       >
-        {attribution ? t('scale', { length, attribution }) : length}
+        {joinLabels([length, attribution])}
       </Text>
     </View>
   );

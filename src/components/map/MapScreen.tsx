@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutHeight } from '@/components/ui/useLayoutHeight';
 import { sizes, spacing } from '@/lib/theme/tokens';
@@ -34,7 +34,7 @@ export function MapScreen({
   ...mapProps
 }: MapScreenProps) {
   const statusBarHeight = useSafeAreaInsets().top;
-  const [screenHeight, handleScreenLayout] = useLayoutHeight(useSafeAreaFrame().height);
+  const [screenHeight, handleScreenLayout] = useLayoutHeight(useWindowDimensions().height);
   const [topHeight, handleTopLayout] = useLayoutHeight();
   const [bottomHeight, handleBottomLayout] = useLayoutHeight();
   const [scaleHeight, handleScaleLayout] = useLayoutHeight();

@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { offsetCoordinate, projectToView } from '@/lib/map/camera';
+import { projectToView } from '@/lib/map/camera';
+import { createMarkerTouch } from '@/lib/map/markerTouch';
 import type { Coordinate } from '@/lib/routes/types';
 import { sizes } from '@/lib/theme/tokens';
 
@@ -11,11 +12,6 @@ import { useCameraController, useCameraState } from './cameraContext';
 /** A thumb that moves less than this is pressing, not dragging. */
 const MIN_DRAG_DISTANCE_PT = 5;
 const RADIUS_PT = sizes.touchTarget / 2;
-
-interface Pointer {
-  absoluteX: number;
-  absoluteY: number;
-}
 
 export interface MarkerDragHandlers {
   onDragStart: () => void;
@@ -40,13 +36,7 @@ export function MarkerTouchTarget({ coordinate, label, zIndex, ...props }: Marke
   const controller = useCameraController();
   const camera = useCameraState((state) => state.settledCamera);
   const frame = useCameraState((state) => state.frame);
-  const touchRef = useRef({ absoluteX: 0, absoluteY: 0, coordinate, isDrag: false });
-
-  function getDraggedCoordinate({ absoluteX, absoluteY }: Pointer): Coordinate {
-    const start = touchRef.current;
-    const offset = { x: absoluteX - start.absoluteX, y: absoluteY - start.absoluteY };
-    return offsetCoordinate(start.coordinate, offset, camera.zoom);
-  }
+  const [touch] = useState(createMarkerTouch);
 
   const dragGesture = Gesture.Pan()
     .withTestId(`marker:${label}`)
@@ -54,23 +44,20 @@ export function MarkerTouchTarget({ coordinate, label, zIndex, ...props }: Marke
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE_PT)
     .maxPointers(1)
-    .onBegin(({ absoluteX, absoluteY }) => {
-      touchRef.current = { absoluteX, absoluteY, coordinate, isDrag: false };
-    })
+    .onBegin((pointer) => touch.beginTouch(pointer, coordinate, camera.zoom))
     .onStart(() => {
-      touchRef.current.isDrag = true;
+      touch.startDrag();
       controller.setTarget(null);
       props.onDragStart();
     })
-    .onUpdate((pointer) => props.onDrag(getDraggedCoordinate(pointer)))
+    .onUpdate((pointer) => props.onDrag(touch.getDraggedCoordinate(pointer)))
     .onEnd((pointer, isSuccess) => {
-      if (isSuccess) props.onDragEnd(getDraggedCoordinate(pointer));
+      if (isSuccess) props.onDragEnd(touch.getDraggedCoordinate(pointer));
       else props.onDragCancel();
     });
 
   function handlePress() {
-    if (!touchRef.current.isDrag) props.onPress?.();
-    touchRef.current.isDrag = false;
+    if (!touch.consumeDrag()) props.onPress?.();
   }
 
   const { x, y } = projectToView(coordinate, camera, frame);

@@ -61,7 +61,6 @@ function TileImage({ tile, frame: { x, y, width, height } }: { tile: Tile; frame
   if (hasFailedOffline && !isOnline) return null;
   return (
     <Image
-      testID="thumbnail-tile"
       source={{
         uri: buildTileUrl(urlTemplate, tile),
         headers: { Authorization: authorization.headerValue },

@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { MapFrame } from '@/lib/map/camera';
@@ -31,7 +30,7 @@ export function TopoMap({
 }: TopoMapProps) {
   const { basemap } = useUserServices();
   const tileUrlTemplate = useStore(basemap.store, (state) => state.tileSource?.urlTemplate);
-  const [{ width, height }, setSize] = useState<Size>(useSafeAreaFrame());
+  const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
   const frame = useMemo(() => ({ width, height, ...frameInsets }), [width, height, frameInsets]);
   const controller = useMapCamera({ ref, fitBbox, initialCamera }, frame);
 

@@ -11,6 +11,7 @@ import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
+import { joinLabels } from '@/lib/format/joinLabels';
 import { useFormatter } from '@/lib/format/useFormatter';
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 import { useRoutes } from '@/lib/routes/useRoutes';
@@ -104,7 +105,7 @@ function RouteOptions({ routes, onSelect }: RouteOptionsProps) {
 }
 
 function RouteOption({ route, onPress }: { route: RouteRecord; onPress: () => void }) {
-  const { t } = useTranslation(['offline', 'common']);
+  const { t } = useTranslation();
   const { formatDistance } = useFormatter();
 
   return (
@@ -115,10 +116,7 @@ function RouteOption({ route, onPress }: { route: RouteRecord; onPress: () => vo
           {route.name}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {t('chooser.details', {
-            sport: t(`common:sports.${route.sport}`),
-            distance: formatDistance(route.distanceM).text,
-          })}
+          {joinLabels([t(`sports.${route.sport}`), formatDistance(route.distanceM).text])}
         </Text>
         <OfflineBadge bbox={route.bbox} />
       </View>

@@ -75,10 +75,11 @@ export function createBasemap(dependencies: BasemapDependencies): Basemap {
       });
     },
 
-    async close() {
+    close() {
       isClosed = true;
       unsubscribeFromSession?.();
       setToken(null);
+      return Promise.resolve();
     },
   };
 }

@@ -20,7 +20,7 @@ const WORLD_SIZE_AT_ZOOM_0_PT = 512;
 /** Leaves room for a marker on the edge of a fitted bbox. */
 const FIT_MARGIN_PT = 18;
 /** Stops a fully expanded sheet from zooming a fitted bbox out to nothing. */
-const MIN_UNOBSCURED_HEIGHT_PT = 130;
+const MIN_UNOBSCURED_SIZE_PT = 130;
 
 /** Distances in points from the view's edges to a part that no control or sheet covers. */
 export interface MapInsets {
@@ -43,8 +43,8 @@ function getUnobscuredRect({ width, height, insets }: MapFrame): Rect {
   return {
     x: insets.horizontal,
     y: insets.top,
-    width: width - 2 * insets.horizontal,
-    height: Math.max(height - insets.top - insets.bottom, MIN_UNOBSCURED_HEIGHT_PT),
+    width: Math.max(width - 2 * insets.horizontal, MIN_UNOBSCURED_SIZE_PT),
+    height: Math.max(height - insets.top - insets.bottom, MIN_UNOBSCURED_SIZE_PT),
   };
 }
 

@@ -40,8 +40,9 @@ export function createMapPosition({ storage }: Pick<UserContext, 'storage'>): Ma
       await storage.records.write(RECORD_KEY, camera);
     },
 
-    async close() {
+    close() {
       isClosed = true;
+      return Promise.resolve();
     },
   };
 }

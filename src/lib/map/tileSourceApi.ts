@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import type { ApiClient } from '@/lib/api/client';
+import type { Schema } from '@/lib/api/schema';
 import type { MapCamera } from '@/platform/map';
 
 export const TILES_PATH = '/tiles/';
@@ -15,19 +14,16 @@ export interface TileSource {
   defaultCamera: MapCamera;
 }
 
-const styleSchema = z.object({
-  center: z.tuple([z.number(), z.number()]),
-  zoom: z.number(),
-  metadata: z.object({ 'lacet:averageTileBytes': z.number() }),
-  sources: z.object({
-    topo: z.object({ tiles: z.tuple([z.string()]), attribution: z.string() }),
-  }),
-});
-
-export function parseTileSource(style: unknown): TileSource {
-  const { center, zoom, metadata, sources } = styleSchema.parse(style);
+export function parseTileSource({
+  center,
+  zoom,
+  metadata,
+  sources,
+}: Schema<'MapStyle'>): TileSource {
+  const [urlTemplate] = sources.topo.tiles;
+  if (!urlTemplate) throw new TypeError('sources.topo.tiles must not be empty');
   return {
-    urlTemplate: sources.topo.tiles[0],
+    urlTemplate,
     attribution: sources.topo.attribution,
     averageTileBytes: metadata['lacet:averageTileBytes'],
     defaultCamera: { center: { lon: center[0], lat: center[1] }, zoom },
@@ -35,6 +31,6 @@ export function parseTileSource(style: unknown): TileSource {
 }
 
 export async function fetchTileSource(api: ApiClient): Promise<TileSource> {
-  const response = await api.http.get<unknown>(STYLE_PATH);
+  const response = await api.http.get<Schema<'MapStyle'>>(STYLE_PATH);
   return parseTileSource(response.data);
 }

@@ -1,7 +1,6 @@
 import type { map as french } from '../fr/map';
 
 export const map: typeof french = {
-  scale: '{{length}} · {{attribution}}',
   start: { label: 'Start', initial: 'S' },
   end: { label: 'Finish', initial: 'F' },
   notice: {
@@ -10,7 +9,6 @@ export const map: typeof french = {
   },
   profile: {
     label: 'Elevation profile, from {{min}} to {{max}}',
-    tooltip: '{{distance}} · {{elevation}}',
     unavailable: 'Elevation profile unavailable',
   },
 };

@@ -60,7 +60,6 @@ export const offline: typeof french = {
     search: 'Search for a route',
     noMatch: 'No route has this name.',
     showMore: 'Show more routes',
-    details: '{{sport}} · {{distance}}',
     emptyTitle: 'No routes yet',
     emptyMessage: 'Draw a route, then download the map around it.',
     createRoute: 'Create a route',

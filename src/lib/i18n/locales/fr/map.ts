@@ -1,5 +1,4 @@
 export const map = {
-  scale: '{{length}} · {{attribution}}',
   start: { label: 'Départ', initial: 'D' },
   end: { label: 'Arrivée', initial: 'A' },
   notice: {
@@ -8,7 +7,6 @@ export const map = {
   },
   profile: {
     label: 'Profil d’altitude, de {{min}} à {{max}}',
-    tooltip: '{{distance}} · {{elevation}}',
     unavailable: 'Profil d’altitude indisponible',
   },
 };

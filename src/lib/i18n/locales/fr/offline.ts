@@ -59,7 +59,6 @@ export const offline = {
     search: 'Rechercher un parcours',
     noMatch: 'Aucun parcours ne porte ce nom.',
     showMore: 'Afficher plus de parcours',
-    details: '{{sport}} · {{distance}}',
     emptyTitle: 'Aucun parcours pour l’instant',
     emptyMessage: 'Tracez un itinéraire, puis téléchargez la carte qui l’entoure.',
     createRoute: 'Créer un itinéraire',

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { Path } from 'react-native-svg';
+
+import { encodePolyline } from '@/lib/geo/polyline';
+import { createTestContext } from '@test/createTestContext';
+import { buildTileStyle } from '@test/mapBuilders';
+import { renderWithProviders } from '@test/renderWithProviders';
+import { buildLoopTrack } from '@test/trackBuilders';
+
+import { RouteThumbnail } from '../RouteThumbnail';
+
+const THUMBNAIL = <RouteThumbnail previewPolyline={encodePolyline(buildLoopTrack())} size={96} />;
+
+it('loads its tiles with the bearer token, into the disk cache', async () => {
+  const context = await createTestContext();
+  await context.basemap.refreshTileSource();
+
+  await renderWithProviders(THUMBNAIL, context);
+
+  expect(screen.UNSAFE_getAllByType(Image)[0]?.props).toMatchObject({
+    cachePolicy: 'memory-disk',
+    source: {
+      uri: expect.stringMatching(/^https:\/\/api\.lacet\.test\/tiles\/\d+\/\d+\/\d+$/),
+      headers: { Authorization: `Bearer ${context.session.getToken()}` },
+    },
+  });
+});
+
+it('draws the line without tiles when no style was ever fetched', async () => {
+  await renderWithProviders(THUMBNAIL);
+
+  expect(screen.UNSAFE_getAllByType(Path)).toHaveLength(2);
+  expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
+});
+
+it('sends no token to tiles on another origin', async () => {
+  const context = await createTestContext();
+  const style = buildTileStyle();
+  style.sources.topo.tiles = ['https://cdn.lacet.test/tiles/{z}/{x}/{y}'];
+  context.fakeApi.server.endpoints['GET /tiles/style.json'] = () => ({ status: 200, body: style });
+  await context.basemap.refreshTileSource();
+
+  await renderWithProviders(THUMBNAIL, context);
+
+  expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
+});

@@ -1,0 +1,48 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createTestContext } from '@test/createTestContext';
+
+it('authorizes tile requests as soon as the session opens', async () => {
+  const { platform, session } = await createTestContext();
+
+  expect(platform.map.getTileAuthorization()).toEqual({
+    urlPrefix: 'https://api.lacet.test/tiles/',
+    headerValue: `Bearer ${session.getToken()}`,
+  });
+});
+
+it('removes the authorization at sign-out', async () => {
+  const { platform, session } = await createTestContext();
+
+  await session.signOut('requested');
+
+  expect(platform.map.getTileAuthorization()).toBeNull();
+});
+
+it('keeps the tile source through a restart with no network', async () => {
+  const firstLaunch = await createTestContext();
+  await firstLaunch.basemap.refreshTileSource();
+  firstLaunch.platform.setOnline(false);
+
+  const { basemap } = await createTestContext(firstLaunch.platform);
+  await basemap.refreshTileSource();
+
+  expect(basemap.store.getState().tileSource).toEqual({
+    urlTemplate: 'https://api.lacet.test/tiles/{z}/{x}/{y}',
+    attribution: 'Carte de test',
+    averageTileBytes: 20_000,
+    defaultCamera: { center: { lat: 45.2, lon: 6.1 }, zoom: 12 },
+  });
+});
+
+it('fetches the tile source when the network returns', async () => {
+  const { basemap, network, platform } = await createTestContext();
+  network.start();
+  platform.setOnline(false);
+  basemap.start?.();
+  await waitFor(() => expect(basemap.store.getState().hasRefreshFailed).toBe(true));
+
+  platform.setOnline(true);
+
+  await waitFor(() => expect(basemap.store.getState().tileSource).not.toBeNull());
+});
