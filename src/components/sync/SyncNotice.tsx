@@ -56,16 +56,28 @@ function ConflictNotice({ route }: SyncNoticeProps) {
   const { routes } = useUserServices();
   const otherVersion = useRoute(route.conflictRouteId);
   const [isFirstVisit] = useState(route.syncState === 'conflict');
+  const { icon } = SYNC_STATE_APPEARANCES.conflict;
+  const openOtherVersion = () => router.push(`/routes/${route.conflictRouteId}`);
 
   useEffect(() => {
     routes.markConflictCopyOpened(route.id).catch(reportError);
   }, [routes, route.id]);
 
-  // With the other version deleted, there is nothing left to compare after the first explanation.
-  if (!otherVersion && !isFirstVisit) return null;
+  // The user can keep both versions, so later visits show only a link, and only while it has a target.
+  if (!isFirstVisit) {
+    return otherVersion ? (
+      <Banner
+        icon={icon}
+        tone="neutral"
+        message={t('notice.conflictTitle')}
+        actionLabel={t('notice.openOtherVersion')}
+        onPress={openOtherVersion}
+      />
+    ) : null;
+  }
   return (
     <Notice
-      icon={SYNC_STATE_APPEARANCES.conflict.icon}
+      icon={icon}
       tone="warning"
       title={t('notice.conflictTitle')}
       message={t(otherVersion ? 'notice.conflictMessage' : 'notice.conflictWithoutOtherVersion')}
@@ -74,7 +86,7 @@ function ConflictNotice({ route }: SyncNoticeProps) {
         <Button
           variant="secondary"
           label={t('notice.openOtherVersion')}
-          onPress={() => router.push(`/routes/${otherVersion.id}`)}
+          onPress={openOtherVersion}
           style={styles.action}
         />
       )}
