@@ -32,7 +32,7 @@ export function startLegResolver(
 ): () => void {
   const { network } = dependencies;
   const requestsByLegId = new Map<number, Promise<LegOutcome>>();
-  /** Retried when the network returns. */
+  /** Retried when the network returns or another request succeeds. */
   const failedElevationLegIds = new Set<number>();
 
   async function requestSnap(leg: Leg): Promise<LegOutcome> {
@@ -44,6 +44,7 @@ export function startLegResolver(
         end,
         sport: store.getState().formValues.sport,
       });
+      failedElevationLegIds.clear();
       return { updatePlan: (plan) => applySnapResult(plan, leg.id, result) };
     } catch (error) {
       const code = getErrorCode(error);
@@ -58,6 +59,7 @@ export function startLegResolver(
   async function requestElevations(leg: Leg): Promise<LegOutcome> {
     try {
       const points = await dependencies.fillElevations(leg.points);
+      failedElevationLegIds.clear();
       return { updatePlan: (plan) => applyElevations(plan, leg.points, points) };
     } catch (error) {
       if (!(error instanceof ApiError)) reportError(error);

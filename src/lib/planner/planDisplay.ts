@@ -62,7 +62,7 @@ export interface DraggedLeg {
   fixedEnds: Coordinate[];
 }
 
-export function listDraggedLegs(plan: Plan, handle: Handle): DraggedLeg[] {
+export function listDraggedLegs(plan: Plan, handle: Pick<Handle, 'type' | 'index'>): DraggedLeg[] {
   if (handle.type === 'midpoint') {
     const leg = plan.legs[handle.index];
     return leg ? [{ leg, fixedEnds: [leg.start, leg.end] }] : [];

@@ -7,6 +7,7 @@ export const planner: typeof french = {
   undo: 'Undo',
   redo: 'Redo',
   addPlace: 'Add to route',
+  sourceUnavailable: 'It was deleted, or is no longer shared.',
   hint: {
     start: { title: 'Place your start', message: 'Tap the map or search for a place.' },
     next: { title: 'Tap your next stop', message: 'A route needs at least 2 points.' },

@@ -5,6 +5,7 @@ export const planner = {
   undo: 'Annuler',
   redo: 'Rétablir',
   addPlace: 'Ajouter au tracé',
+  sourceUnavailable: 'Il a été supprimé, ou n’est plus partagé.',
   hint: {
     start: { title: 'Placez votre départ', message: 'Touchez la carte ou cherchez un lieu.' },
     next: {
