@@ -1,6 +1,5 @@
 """Turns every exception into an `ApiError` response."""
 
-from collections.abc import Mapping
 from itertools import islice
 
 import kombu.exceptions
@@ -8,6 +7,7 @@ import redis.exceptions
 import sqlalchemy.exc
 import structlog
 from apiflask import APIFlask, HTTPError
+from apiflask.types import ResponseHeaderType
 from flask import Response, jsonify
 
 from lacet.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorCode, ServiceError
@@ -41,7 +41,7 @@ def register_error_handlers(app: APIFlask) -> None:
         app.register_error_handler(error_type, _handle_outage)
 
 
-def _build_response(code: ErrorCode, message: str, headers: Mapping[str, str]) -> Response:
+def _build_response(code: ErrorCode, message: str, headers: ResponseHeaderType) -> Response:
     response = jsonify(ApiError(code=code, message=message).model_dump())
     response.status_code = STATUS_BY_ERROR_CODE[code]
     response.headers.update(headers)
@@ -67,4 +67,4 @@ def _handle_http_error(error: HTTPError) -> Response:
         for field_path, messages in messages_by_field.items()
     )
     message = "; ".join(islice(field_problems, MAX_REPORTED_FIELD_COUNT)) or str(error.message)
-    return _build_response(code, message, dict(error.headers))
+    return _build_response(code, message, error.headers)

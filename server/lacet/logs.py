@@ -6,7 +6,6 @@ import time
 import traceback
 from typing import TextIO
 
-import celery.app.trace
 import structlog
 from flask import Flask, Response, g, request
 from structlog.typing import ExcInfo, Processor
@@ -39,8 +38,7 @@ def configure_logging(settings: Settings, stream: TextIO = sys.stderr) -> None:
     # Below WARNING, libraries log URLs and task results, which hold keys and coordinates.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("lacet").setLevel(settings.log_level)
-    # Celery's default format includes the exception's message.
-    celery.app.trace.LOG_FAILURE = "Task %(name)s[%(id)s] %(description)s"
+    logging.getLogger("celery.app.trace").addFilter(_redact_celery_record)
     gunicorn_logger = logging.getLogger("gunicorn.error")
     gunicorn_logger.handlers = [handler]
     gunicorn_logger.addFilter(_redact_gunicorn_record)
@@ -65,11 +63,17 @@ def _create_renderers(settings: Settings) -> list[Processor]:
     ]
 
 
-def _format_exception(exception_info: ExcInfo) -> str:
+def _format_exception(exc_info: ExcInfo) -> str:
     """Omit the message, which may quote a row or a request body."""
-    exception_type, _, exception_traceback = exception_info
+    exception_type, _, exception_traceback = exc_info
     frames = "".join(traceback.format_tb(exception_traceback))
     return f"{frames}{exception_type.__module__}.{exception_type.__qualname__}"
+
+
+def _redact_celery_record(record: logging.LogRecord) -> bool:
+    """Celery's format for a failed task includes the exception's message."""
+    record.msg = str(record.msg).replace(": %(exc)s", "")
+    return True
 
 
 def _redact_gunicorn_record(record: logging.LogRecord) -> bool:

@@ -21,7 +21,7 @@ def configure_openapi(app: APIFlask) -> None:
         AUTO_AUTH_ERROR_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,
     )
-    app.spec_processor(_complete_document)
+    app.spec_processor(_complete_document)  # type: ignore[arg-type]  # It is never given a str.
 
 
 def describe_json_response(schema: type[BaseModel], description: str) -> JsonObject:
@@ -31,7 +31,7 @@ def describe_json_response(schema: type[BaseModel], description: str) -> JsonObj
     return {"description": description, "content": {"application/json": {"schema": reference}}}
 
 
-def describe_errors(*codes: ErrorCode) -> dict[int, JsonObject]:
+def describe_errors(*codes: ErrorCode) -> dict[int | str, JsonObject]:
     """Describe errors for `blueprint.doc(responses=...)`, beyond those that every view gets."""
     statuses = sorted({STATUS_BY_ERROR_CODE[code] for code in codes})
     return {status: describe_json_response(ApiError, "Error") for status in statuses}

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
+from lacet.accounts.email.codes import delete_code
 from lacet.accounts.models import DeviceSession, SocialIdentity, User
 from lacet.accounts.schemas import AccountUpdate
 from lacet.accounts.sessions import revoke_session
@@ -30,6 +31,8 @@ def sign_out_device(user: User, session_id: UUID) -> None:
 
 def request_account_deletion(user: User) -> None:
     """End all access in one transaction, and free the address and identities for a new account."""
+    if user.email is not None:
+        delete_code(user.email)
     user.deletion_requested_at = get_current_time()
     user.email = None
     db.session.flush()

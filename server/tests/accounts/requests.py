@@ -1,4 +1,4 @@
-"""The requests of the sign-in flows."""
+"""The requests of sign-in and account deletion."""
 
 from flask.testing import FlaskClient
 from werkzeug.test import TestResponse
@@ -6,6 +6,7 @@ from werkzeug.test import TestResponse
 from lacet.accounts.models import SocialProvider
 from lacet.accounts.schemas import Session
 from tests.accounts.fakes import FakeIdentityProvider, InMemoryMailer
+from tests.builders import Headers
 
 EMAIL = "lou@example.com"
 
@@ -48,3 +49,7 @@ def submit_social_sign_in(client: FlaskClient, body: dict[str, str]) -> TestResp
 
 def parse_session(response: TestResponse) -> Session:
     return Session.model_validate(response.get_json())
+
+
+def delete_account(client: FlaskClient, headers: Headers) -> None:
+    assert client.delete("/account", headers=headers).status_code == 204

@@ -4,6 +4,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from lacet.accounts.models import EmailCode
@@ -54,6 +55,12 @@ def consume_code(email: str, code: str) -> None:
         raise ServiceError(ErrorCode.EMAIL_CODE_INVALID, "code does not match")
     raise ServiceError(
         ErrorCode.EMAIL_CODE_ATTEMPTS_EXCEEDED, f"a code allows {MAX_ATTEMPT_COUNT} attempts"
+    )
+
+
+def delete_code(email: str) -> None:
+    db.session.execute(
+        delete(EmailCode).where(EmailCode.email_digest == _compute_email_digest(email))
     )
 
 
