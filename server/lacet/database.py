@@ -1,10 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
 
-from flask import Flask
-from flask_sqlalchemy_lite import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
-from sqlalchemy.orm import DeclarativeBase, registry
+from flask import Flask, current_app, g
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from lacet.settings import Settings
 
@@ -12,7 +11,23 @@ CONNECT_TIMEOUT_S = 3
 POOL_TIMEOUT_S = 10
 TCP_USER_TIMEOUT_MS = 10_000
 
-db = SQLAlchemy(session_options={"expire_on_commit": False})
+
+class Database:
+    @property
+    def engine(self) -> Engine:
+        engine: Engine = current_app.extensions["database_engine"]
+        return engine
+
+    @property
+    def session(self) -> Session:
+        """The app context's session. Whatever is uncommitted when the context ends is discarded."""
+        if "database_session" not in g:
+            g.database_session = Session(self.engine, expire_on_commit=False)
+        session: Session = g.database_session
+        return session
+
+
+db = Database()
 
 
 class Base(DeclarativeBase):
@@ -45,20 +60,23 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_ENGINES"] = {
-        "default": {
-            "url": parse_database_url(settings.database_url),
-            "pool_size": settings.database_pool_size,
-            "max_overflow": 0,
-            "pool_timeout": POOL_TIMEOUT_S,
-            "pool_pre_ping": True,
-            # Statement parameters hold addresses and coordinates, and exceptions are logged.
-            "hide_parameters": True,
-            "connect_args": {
-                "connect_timeout": CONNECT_TIMEOUT_S,
-                "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
-                "options": "-c timezone=UTC",
-            },
-        }
-    }
-    db.init_app(app)
+    app.extensions["database_engine"] = create_engine(
+        parse_database_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_S,
+        pool_pre_ping=True,
+        # Statement parameters hold addresses and coordinates, and exceptions are logged.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_S,
+            "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
+            "options": "-c timezone=UTC",
+        },
+    )
+    app.teardown_appcontext(_close_session)
+
+
+def _close_session(_error: BaseException | None) -> None:
+    if session := g.pop("database_session", None):
+        session.close()
