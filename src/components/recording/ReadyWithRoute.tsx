@@ -1,10 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailableScreen';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { reverseTrack } from '@/lib/geo/segments';
@@ -26,11 +24,12 @@ export function ReadyWithRoute({ routeId, onClose }: { routeId: string; onClose:
   const route = useRoute(routeId);
   const { data: track, error, refetch } = useRouteTrack(routeId);
 
-  if (route && track) return <LoadedRoute route={route} points={track.points} onClose={onClose} />;
-  if (route && !error) return <ReadySkeleton />;
+  if (!route) return <RouteUnavailableScreen />;
+  if (track) return <LoadedRoute route={route} points={track.points} onClose={onClose} />;
+  if (!error) return <ReadySkeleton />;
   return (
     <StartPage hasBackButton>
-      {route ? <ErrorState error={error} onRetry={() => void refetch()} /> : <MissingRoute />}
+      <ErrorState error={error} onRetry={() => void refetch()} />
     </StartPage>
   );
 }
@@ -76,21 +75,6 @@ function LoadedRoute({ route, points, onClose }: LoadedRouteProps) {
       </View>
       <OfflineMapRow route={route} />
     </ReadyLayout>
-  );
-}
-
-function MissingRoute() {
-  const { t } = useTranslation('recording');
-  const router = useRouter();
-
-  return (
-    <EmptyState
-      icon="trail-sign"
-      title={t('ready.routeMissingTitle')}
-      message={t('ready.routeMissingBody')}
-    >
-      <Button label={t('ready.startWithoutRoute')} onPress={() => router.replace('/follow')} />
-    </EmptyState>
   );
 }
 

@@ -5,6 +5,7 @@ import { reportError } from '@/lib/errors/reportError';
 import { toggleAlertMute } from '@/lib/guidance/offRoute';
 import type { UserContext } from '@/lib/services/types';
 import type { LocationFix } from '@/platform/location';
+import type { Platform } from '@/platform/platform';
 
 import {
   applyFixes,
@@ -32,7 +33,8 @@ export interface RecorderState {
   hasSaveFailed: boolean;
 }
 
-interface RecorderDependencies extends Pick<UserContext, 'platform' | 'preferences' | 'storage'> {
+interface RecorderDependencies extends Pick<UserContext, 'preferences' | 'storage'> {
+  platform: Pick<Platform, 'location' | 'notifications'>;
   createId: () => string;
 }
 

@@ -4,20 +4,23 @@ import { describeOffRoute } from '@/lib/guidance/describeOffRoute';
 import type { Guidance } from '@/lib/guidance/guidance';
 import { getAlertedAtMs } from '@/lib/guidance/offRoute';
 import { i18n } from '@/lib/i18n/i18n';
-import type { CoreServices } from '@/lib/services/types';
+import type { Preferences } from '@/lib/preferences/preferences';
 import { lightColors } from '@/lib/theme/colors';
 import type { TrackingNotice } from '@/platform/location';
+import type { Platform } from '@/platform/platform';
 
 const OFF_ROUTE_NOTIFICATION_ID = 'off-route';
 const SUSPENSION_NOTIFICATION_ID = 'location-suspended';
 
-export type SuspensionReason = 'longPause' | 'appClosed';
+type SuspensionReason = 'longPause' | 'appClosed';
+
+interface NotifierDependencies {
+  platform: Pick<Platform, 'notifications'>;
+  preferences: Preferences;
+}
 
 /** A failed alert is logged and never rejects, so it cannot interrupt the recording. */
-export function createOutingNotifier({
-  platform,
-  preferences,
-}: Pick<CoreServices, 'platform' | 'preferences'>) {
+export function createOutingNotifier({ platform, preferences }: NotifierDependencies) {
   const { notifications } = platform;
   // The language is read from the preferences because no provider is mounted in a headless task.
   const getTranslator = () => i18n.getFixedT(preferences.store.getState().language, 'recording');

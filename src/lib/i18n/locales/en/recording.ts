@@ -54,9 +54,6 @@ export const recording: typeof french = {
     download: 'Download',
     start: 'Start recording',
     startFailed: 'Recording did not start. Check your location settings and free storage.',
-    routeMissingTitle: 'Route not available',
-    routeMissingBody: 'It may have been deleted on another device. You can set off without it.',
-    startWithoutRoute: 'Go without a route',
   },
   routePicker: {
     title: 'Follow a route',

@@ -52,10 +52,6 @@ export const recording = {
     download: 'Télécharger',
     start: 'Démarrer la sortie',
     startFailed: 'L’enregistrement n’a pas démarré. Vérifiez la localisation et l’espace libre.',
-    routeMissingTitle: 'Parcours indisponible',
-    routeMissingBody:
-      'Il a peut-être été supprimé depuis un autre appareil. Vous pouvez partir sans lui.',
-    startWithoutRoute: 'Partir sans itinéraire',
   },
   routePicker: {
     title: 'Suivre un itinéraire',
