@@ -77,9 +77,10 @@ def _redact_celery_record(record: logging.LogRecord) -> bool:
 
 
 def _redact_gunicorn_record(record: logging.LogRecord) -> bool:
-    """gunicorn's `handle_error` logs the client's address and the request line."""
-    if record.funcName == "handle_error":
-        record.msg, record.args = "request_not_handled", None
+    """These two gunicorn messages continue with the client's address or the request line."""
+    for prefix in ("Invalid request", "Error handling request"):
+        if str(record.msg).startswith(prefix):
+            record.msg, record.args = prefix, None
     return True
 
 

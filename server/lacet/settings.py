@@ -17,6 +17,10 @@ from lacet.tiles.settings import TileSettings
 ENVIRONMENT_PREFIX = "LACET_"
 
 
+class SettingsError(Exception):
+    """Not a SystemExit, after which gunicorn would restart the worker indefinitely."""
+
+
 class Settings(
     AccountSettings,
     ElevationSettings,
@@ -57,12 +61,12 @@ def get_variable_name(field_name: str) -> str:
 
 
 def load_settings() -> Settings:
-    """Read the environment, or exit with one line per invalid variable and none of the values."""
+    """Read the environment, or raise with one line per invalid variable and none of the values."""
     try:
         return Settings()
     except ValidationError as error:
         problems = [_format_problem(details) for details in error.errors()]
-        raise SystemExit("\n  ".join(["Invalid settings:", *problems])) from None
+        raise SettingsError("\n  ".join(["Invalid settings:", *problems])) from None
 
 
 def _format_problem(details: ErrorDetails) -> str:

@@ -5,5 +5,6 @@ from lacet.production import create_production_app
 from lacet.settings import load_settings
 
 settings = load_settings()
-configure_logging(settings)
 app = create_production_app(settings)
+# Last, because JSON logs would omit the message of a start-up error.
+configure_logging(settings)

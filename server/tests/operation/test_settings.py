@@ -3,7 +3,7 @@ import re
 import pytest
 
 from dev.settings import DEV_VARIABLE_DEFAULTS, SERVER_DIRECTORY
-from lacet.settings import Settings, get_variable_name, load_settings
+from lacet.settings import Settings, SettingsError, get_variable_name, load_settings
 
 
 @pytest.fixture(autouse=True)
@@ -19,7 +19,7 @@ def set_valid_environment(monkeypatch: pytest.MonkeyPatch) -> None:
 def test_missing_required_variable_is_named(monkeypatch: pytest.MonkeyPatch, name: str) -> None:
     monkeypatch.setenv(name, "")
 
-    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+    with pytest.raises(SettingsError, match=f"{name}: Field required"):
         load_settings()
 
 
@@ -38,10 +38,10 @@ def test_invalid_variable_is_named_without_its_value(
 ) -> None:
     monkeypatch.setenv(name, "confidential")
 
-    with pytest.raises(SystemExit, match=name) as exit_info:
+    with pytest.raises(SettingsError, match=name) as error_info:
         load_settings()
 
-    assert "confidential" not in str(exit_info.value)
+    assert "confidential" not in str(error_info.value)
 
 
 @pytest.mark.parametrize(
@@ -56,7 +56,7 @@ def test_incomplete_credentials_are_refused(
 ) -> None:
     monkeypatch.setenv(name, "lacet")
 
-    with pytest.raises(SystemExit, match=missing_name):
+    with pytest.raises(SettingsError, match=missing_name):
         load_settings()
 
 

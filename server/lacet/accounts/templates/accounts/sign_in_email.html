@@ -30,7 +30,7 @@
             </tr>
             <tr>
               <td class="card" colspan="2" style="padding: 28px 24px; background: #ffffff; border: 1px solid #dfe1dc; border-radius: 18px">
-                <h1 class="primary" style="margin: 0 0 8px; color: #141714; font-size: 24px; line-height: 30px">{{ texts.title }}</h1>
+                <h1 class="primary" style="margin: 0 0 8px; color: #141714; font-size: 22px; line-height: 28px">{{ texts.title }}</h1>
                 <p class="secondary" style="margin: 0 0 20px; color: #4f5752">{{ texts.instruction }}</p>
                 <p class="code" style="margin: 0 0 20px; padding: 18px 0 18px 8px; background: #f7e9e1; border-radius: 14px; color: #9a4522; font-size: 38px; font-weight: 700; line-height: 44px; letter-spacing: 8px; text-align: center">{{ code }}</p>
                 <p class="secondary" style="margin: 0 0 20px; color: #4f5752">{{ texts.validity.format(minutes=lifetime_minutes) }}</p>

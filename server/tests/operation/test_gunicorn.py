@@ -1,0 +1,83 @@
+"""The production entry point in a real gevent worker."""
+
+import socket
+import subprocess
+import sys
+from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from dataclasses import dataclass
+from os import environ
+from pathlib import Path
+
+import httpx
+import pytest
+
+from dev.settings import DEV_VARIABLE_DEFAULTS, SERVER_DIRECTORY
+from tests.sockets import LOOPBACK_HOST
+
+TIMEOUT_S = 120
+
+
+@dataclass(frozen=True)
+class Server:
+    process: subprocess.Popen[bytes]
+    client: httpx.Client
+    log_path: Path
+
+
+@contextmanager
+def run_gunicorn(log_directory: Path, **variables: str) -> Iterator[Server]:
+    environment = {
+        **DEV_VARIABLE_DEFAULTS,
+        **environ,
+        "LACET_LOG_FORMAT": "json",
+        "LACET_TILE_URL_TEMPLATE": "https://tiles.invalid/{z}/{x}/{y}",
+        **variables,
+    }
+    log_path = log_directory / "gunicorn.log"
+    with (
+        socket.create_server((LOOPBACK_HOST, 0)) as listener,
+        log_path.open("wb") as log_file,
+        subprocess.Popen(
+            [sys.executable, "-m", "gunicorn", "-b", f"fd://{listener.fileno()}", "lacet.wsgi:app"],
+            cwd=SERVER_DIRECTORY,
+            env=environment,
+            pass_fds=[listener.fileno()],
+            stderr=log_file,
+        ) as process,
+    ):
+        base_url = f"http://{LOOPBACK_HOST}:{listener.getsockname()[1]}"
+        try:
+            with httpx.Client(base_url=base_url, timeout=TIMEOUT_S, trust_env=False) as client:
+                yield Server(process, client, log_path)
+        finally:
+            process.terminate()
+
+
+@pytest.fixture(scope="module")
+def server(database_url: str, tmp_path_factory: pytest.TempPathFactory) -> Iterator[Server]:
+    with run_gunicorn(tmp_path_factory.mktemp("logs"), DATABASE_URL=database_url) as server:
+        yield server
+
+
+def test_concurrent_requests_succeed(server: Server) -> None:
+    with ThreadPoolExecutor(max_workers=30) as executor:
+        responses = executor.map(server.client.get, ["/health"] * 100)
+
+    assert {response.status_code for response in responses} == {200}
+
+
+def test_invalid_request_is_logged_without_client_address(server: Server) -> None:
+    server.client.get(f"/s/{'a' * 5000}")
+
+    assert '"event": "Invalid request"' in server.log_path.read_text()
+
+
+@pytest.mark.parametrize("name", ["LACET_SECRET_KEY", "LACET_TILE_URL_TEMPLATE"])
+def test_server_refuses_to_start_without_required_setting(tmp_path: Path, name: str) -> None:
+    with run_gunicorn(tmp_path, **{name: ""}) as server:
+        exit_code = server.process.wait(TIMEOUT_S)
+
+    assert exit_code != 0
+    assert name in server.log_path.read_text()
