@@ -14,6 +14,8 @@ const OPENABLE_MIME_TYPES = [
   'text/xml',
   'application/octet-stream',
 ];
+// The 32-character token alone: the photos and the GPX file under it belong to the browser.
+const SHARE_LINK_PATTERN = `/s/${'.'.repeat(32)}`;
 
 const apiUrl = process.env.LACET_API_URL ? new URL(process.env.LACET_API_URL) : undefined;
 const shareLinkHosts = apiUrl?.protocol === 'https:' ? [apiUrl.hostname] : [];
@@ -126,7 +128,7 @@ const config: ExpoConfig = {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+        data: [{ scheme: 'https', host, pathPattern: SHARE_LINK_PATTERN }],
       })),
     ],
   },

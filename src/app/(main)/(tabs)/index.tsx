@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlannerDraftBanners } from '@/components/planner/PlannerDraftBanners';
 import { EmptyLibrary } from '@/components/routes/EmptyLibrary';
 import { RouteFilters } from '@/components/routes/RouteFilters';
 import { RouteList } from '@/components/routes/RouteList';
@@ -28,6 +29,7 @@ export default function MyRoutesScreen() {
       <Screen isScrollable={false} header={<ScreenHeader title={t('title')} />}>
         <View style={styles.controls}>
           <SyncBanner />
+          <PlannerDraftBanners />
         </View>
         <RouteList routes={routes} emptyState={<EmptyLibrary />} />
       </Screen>
@@ -45,6 +47,7 @@ export default function MyRoutesScreen() {
     >
       <View style={styles.controls}>
         <SyncBanner />
+        <PlannerDraftBanners />
         <RouteFilters filter={filter} onChange={setFilter} />
       </View>
       <RouteList

@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestContext } from '@test/createTestContext';
+import { renderApp } from '@test/renderApp';
+import { buildNewRoute } from '@test/routeBuilders';
+
+async function renderLibrary() {
+  const context = await createTestContext();
+  await context.routes.createRoute(buildNewRoute({ name: 'Crêt du Loup', sport: 'hike' }));
+  await context.routes.createRoute(
+    buildNewRoute({ name: 'Tour du lac', sport: 'bike', kind: 'recorded' }),
+  );
+  await renderApp({ context });
+  await screen.findByText('Crêt du Loup');
+  return context;
+}
+
+describe('My Routes', () => {
+  it('offers to create or import a route when the account is empty', async () => {
+    await renderApp();
+
+    expect(await screen.findByRole('button', { name: 'Nouvel itinéraire' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Importer un fichier GPX' })).toBeOnTheScreen();
+  });
+
+  it('filters by sport', async () => {
+    await renderLibrary();
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Vélo' }));
+
+    expect(screen.getByText('Tour du lac')).toBeOnTheScreen();
+    expect(screen.queryByText('Crêt du Loup')).not.toBeOnTheScreen();
+  });
+
+  it('filters by kind', async () => {
+    await renderLibrary();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Itinéraires' }));
+
+    expect(screen.getByText('Crêt du Loup')).toBeOnTheScreen();
+    expect(screen.queryByText('Tour du lac')).not.toBeOnTheScreen();
+  });
+
+  it('lists every route again after a search with no match', async () => {
+    await renderLibrary();
+    fireEvent.press(screen.getByRole('button', { name: 'Rechercher un parcours' }));
+    fireEvent.changeText(screen.getByLabelText('Rechercher un parcours'), 'everest');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Tout afficher' }));
+
+    expect(await screen.findByText('Crêt du Loup')).toBeOnTheScreen();
+  });
+
+  it('shows a route saved on another device', async () => {
+    const { fakeApi, userId } = await renderLibrary();
+
+    act(() => void fakeApi.server.addRoute(userId, { name: 'Col des Chamois' }));
+
+    expect(await screen.findByText('Col des Chamois')).toBeOnTheScreen();
+  });
+});
