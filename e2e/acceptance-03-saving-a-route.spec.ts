@@ -2,14 +2,12 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
-import type { Page } from '@playwright/test';
-
 import { readEmailCode } from './support/accounts';
 import { openApp } from './support/device';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { showOnMap, tapMap } from './support/map';
-import { listRoutes, readDemoTrack } from './support/routes';
+import { drawRoute, getButton, saveRoute } from './support/planner';
+import { listRoutes } from './support/routes';
 import {
   getRouteCard,
   PROPAGATION_TIMEOUT_MS,
@@ -18,17 +16,6 @@ import {
 } from './support/sync';
 
 const EMPTY_LIBRARY_TITLE = 'Créez ou importez votre premier itinéraire';
-
-async function planAndSaveRoute(page: Page, name: string) {
-  const waypoints = (await readDemoTrack()).filter((_point, index) => index === 0 || index === 40);
-  await page.getByRole('button', { name: 'Nouvel itinéraire' }).click();
-  await showOnMap(page, waypoints);
-  for (const waypoint of waypoints) await tapMap(page, waypoint);
-  await page.getByRole('button', { name: 'Enregistrer' }).click();
-  await page.getByRole('textbox', { name: 'Nom' }).fill(name);
-  await page.getByRole('dialog').getByRole('button', { name: 'Enregistrer' }).click();
-  await page.getByRole('button', { name: 'Retour', exact: true }).click();
-}
 
 async function runDocumentedScript(blockIndex: number, variables: Record<string, string>) {
   const blocks = [...(await readFile('docs/sync.md', 'utf8')).matchAll(/```bash\n(.*?)```/gs)];
@@ -47,7 +34,10 @@ for (const streamState of STREAM_STATES) {
     await expect(secondPage.getByText(EMPTY_LIBRARY_TITLE)).toBeVisible();
     await openApp(page, account);
 
-    await planAndSaveRoute(page, 'Ridge loop');
+    await page.getByRole('button', { name: 'Nouvel itinéraire' }).click();
+    await drawRoute(page);
+    await saveRoute(page, 'Ridge loop');
+    await getButton(page, 'Retour').click();
 
     await expect(getRouteCard(page, 'Ridge loop')).toContainText('Synchronisé');
     await expect(getRouteCard(secondPage, 'Ridge loop')).toBeVisible({

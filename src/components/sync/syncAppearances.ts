@@ -19,7 +19,7 @@ export const SYNC_PHASE_APPEARANCES: Record<SyncPhase, SyncAppearance> = {
   offline: { icon: 'cloud-offline-outline', tone: 'warning' },
   serverFailure: { icon: 'cloud-offline-outline', tone: 'warning' },
   storageFailure: { icon: 'server-outline', tone: 'error' },
-  firstSync: { icon: 'cloud-download-outline', tone: 'accent' },
+  firstSync: { icon: 'cloud-download-outline', tone: 'neutral' },
   uploading: { icon: 'cloud-upload-outline', tone: 'accent' },
   rejected: { icon: 'alert-circle-outline', tone: 'error' },
   upToDate: { icon: 'cloud-done-outline', tone: 'success' },
