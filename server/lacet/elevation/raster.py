@@ -8,6 +8,7 @@ import rasterio
 from numpy.typing import NDArray
 from pyproj import Transformer
 from pyproj.enums import TransformDirection
+from rasterio.env import set_gdal_config
 from rasterio.windows import Window
 from scipy.ndimage import map_coordinates
 
@@ -19,6 +20,8 @@ MAX_WINDOW_SIZE_PX = 512
 GDAL_CACHE_SIZE_BYTES = 64 * 1024 * 1024
 # Beside a void, the valid neighbours give the elevation if they carry this share of the weight.
 MIN_VALID_WEIGHT = 0.5
+
+set_gdal_config("GDAL_CACHEMAX", GDAL_CACHE_SIZE_BYTES)
 
 
 class Raster:
@@ -59,7 +62,7 @@ class Raster:
         window_ids = window_rows * self._dataset.width + window_columns
 
         elevations_m = np.full(len(lon_lats), np.nan)
-        with self._lock, rasterio.Env(GDAL_CACHEMAX=GDAL_CACHE_SIZE_BYTES):
+        with self._lock:
             for window_id in np.unique(window_ids):
                 is_in_window = window_ids == window_id
                 elevations_m[indexes[is_in_window]] = self._sample_window(positions[is_in_window])

@@ -20,7 +20,9 @@ def expand_abbreviation(word: str) -> str:
 
 
 def list_significant_words(words: list[str]) -> list[str]:
-    return [word for word in words if word not in STOP_WORDS] or words
+    """Drop stop words, unless a single letter or nothing would remain, as in "le m"."""
+    significant_words = [word for word in words if word not in STOP_WORDS]
+    return significant_words if sum(map(len, significant_words)) > 1 else words
 
 
 def normalize_name(text: str) -> str:

@@ -68,7 +68,9 @@ class Graph:
             (arcs["cost"].astype(np.float64), arcs["target"].copy(), row_offsets),
             shape=(node_count, node_count),
         )
-        costs, predecessors = dijkstra(matrix, indices=self._start_node, return_predecessors=True)
+        [costs], [predecessors] = dijkstra(
+            matrix, indices=[self._start_node], return_predecessors=True
+        )
         if np.isinf(costs[self._end_node]):
             return None
 
@@ -91,7 +93,8 @@ class Graph:
             ]
         )
         order = np.argsort(arcs["source"])
-        return arcs.take(order[np.isfinite(arcs["cost"])[order]])
+        allowed_order: NDArray[np.intp] = order[np.isfinite(arcs["cost"])[order]]
+        return arcs.take(allowed_order)
 
     def _build_whole_edge_arcs(self) -> NDArray[np.void]:
         arcs = np.empty((2, len(self._lengths_m)), ARC_DTYPE)

@@ -13,6 +13,8 @@ from lacet.snapping.storage import load_edges
 
 # The corridors that are searched in turn: the detour, beyond the straight line, that each holds.
 CORRIDOR_DETOURS_M = (4_000, 20_000)
+# A leg that leaves a corridor is about this much longer than straight lines that would.
+TYPICAL_SINUOSITY = 1.5
 # Candidates this close to the nearest one, such as the edges of one junction, are as good.
 NEAREST_TOLERANCE_M = 0.5
 
@@ -28,12 +30,13 @@ def snap_leg(request: SnapRequest) -> SnappedLeg:
 
 
 def _find_leg(request: SnapRequest) -> LegGeometry:
-    """Widen the corridor until it holds a leg that joins the nearest ways and fits in it."""
+    """Widen the corridor as long as a better leg is likely to lie outside it."""
     leg = None
     for detour_m in CORRIDOR_DETOURS_M:
         max_length_m = compute_distance_m(request.start, request.end) + detour_m
         leg, joins_nearest_ways = _search_corridor(request, max_length_m)
-        if leg is not None and joins_nearest_ways and leg.distances_m[-1] <= max_length_m:
+        is_short = leg is not None and leg.distances_m[-1] <= TYPICAL_SINUOSITY * max_length_m
+        if is_short and joins_nearest_ways:
             break
     if leg is None:
         raise ServiceError(ErrorCode.SNAP_NO_CONNECTION, "no way connects start to end")

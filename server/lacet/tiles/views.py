@@ -8,7 +8,7 @@ from lacet.accounts.authentication import bearer_auth
 from lacet.adapters import get_adapters
 from lacet.database import db
 from lacet.errors import ErrorCode, ServiceError
-from lacet.openapi import describe_errors
+from lacet.openapi import JsonObject, describe_errors
 from lacet.tiles.schemas import MapStyle
 from lacet.tiles.source import MAX_ZOOM, Tile, TileIndex, TileSourceError
 from lacet.tiles.style import build_style
@@ -19,6 +19,16 @@ logger = structlog.stdlib.get_logger(__name__)
 # Never add must-revalidate: MapLibre would stop drawing expired tiles offline.
 STYLE_HEADERS = {"Cache-Control": f"private, max-age={timedelta(hours=1).total_seconds():.0f}"}
 TILE_HEADERS = {"Cache-Control": f"private, max-age={timedelta(days=30).total_seconds():.0f}"}
+
+TILE_RESPONSES: dict[int | str, JsonObject] = {
+    200: {
+        "description": "A PNG, JPEG or WebP image",
+        "content": {"image/*": {"schema": {"type": "string", "format": "binary"}}},
+    },
+    204: {"description": "The map does not cover this tile"},
+    304: {"description": "The tile matches If-None-Match"},
+    **describe_errors(ErrorCode.VALIDATION_FAILED, ErrorCode.TILE_SOURCE_UNAVAILABLE),
+}
 
 blueprint = APIBlueprint("tiles", __name__)
 
@@ -32,17 +42,7 @@ def get_map_style() -> tuple[MapStyle, dict[str, str]]:
 
 @blueprint.get("/tiles/<int:z>/<int:x>/<int:y>")
 @blueprint.auth_required(bearer_auth)
-@blueprint.doc(
-    responses={
-        200: {
-            "description": "A PNG, JPEG or WebP image",
-            "content": {"image/*": {"schema": {"type": "string", "format": "binary"}}},
-        },
-        204: {"description": "The map does not cover this tile"},
-        304: {"description": "The tile matches If-None-Match"},
-        **describe_errors(ErrorCode.VALIDATION_FAILED, ErrorCode.TILE_SOURCE_UNAVAILABLE),
-    }
-)
+@blueprint.doc(responses=TILE_RESPONSES)
 def get_tile(z: int, x: int, y: int) -> Response:
     """Get a tile of the base map."""
     index = TileIndex(z, x, y)

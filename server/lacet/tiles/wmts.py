@@ -4,7 +4,7 @@ import logging
 
 import httpx
 
-from lacet.settings import Settings, get_variable_name
+from lacet.settings import Settings, SettingsError, get_variable_name
 from lacet.tiles.cache import CachedTileSource
 from lacet.tiles.source import Tile, TileIndex, TileSource, TileSourceError, TileSourceMetadata
 
@@ -57,7 +57,7 @@ class WmtsTileSource:
 
 def create_wmts_source(settings: Settings) -> TileSource:
     if settings.tile_url_template is None:
-        raise SystemExit(f"{get_variable_name('tile_url_template')} must be set")
+        raise SettingsError(f"{get_variable_name('tile_url_template')} must be set")
     source = WmtsTileSource(
         settings.tile_url_template.get_secret_value(), settings.tile_attribution
     )

@@ -6,6 +6,7 @@ from flask.testing import FlaskClient
 from lacet.map_data.elevation_import import import_elevation_raster
 from tests.builders import Headers
 from tests.map_data.builders import ORIGIN, write_raster
+from tests.responses import get_error
 
 
 @pytest.mark.usefixtures("celery_worker")
@@ -30,7 +31,7 @@ def test_elevations_rejects_invalid_points(
 ) -> None:
     response = client.post("/elevations", json={"points": points}, headers=auth_headers)
 
-    assert (response.status_code, response.get_json()["code"]) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
 def test_elevations_requires_a_session(client: FlaskClient) -> None:

@@ -13,6 +13,7 @@ from lacet.redis_client import build_redis_key, get_redis
 from tests.apps import AppFactory
 from tests.builders import Headers
 from tests.map_data.builders import ORIGIN, write_raster
+from tests.responses import get_error
 
 
 def post_elevations(client: FlaskClient, headers: Headers, point_count: int = 1) -> TestResponse:
@@ -21,7 +22,7 @@ def post_elevations(client: FlaskClient, headers: Headers, point_count: int = 1)
 
 
 def assert_service_unavailable(response: TestResponse) -> None:
-    assert (response.status_code, response.get_json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 @pytest.mark.usefixtures("celery_worker")

@@ -27,6 +27,7 @@ def search_names(query: str, center: Position | None = None) -> list[str]:
         pytest.param("St-Aubin", "saint aubin", id="Saint for St"),
         pytest.param("Sainte-Foy", "ste-foy", id="Ste for Sainte"),
         pytest.param("Grenoble", "gr", id="prefix"),
+        pytest.param("Le Monêtier", "le m", id="article and one letter"),
         pytest.param("Refuge des Sagnes", "sagnes refuge", id="word order"),
         pytest.param("Col du Galibier", "col de la galibier", id="wrong article"),
         pytest.param("Valcroze", "valcrose", id="substitution"),

@@ -7,6 +7,7 @@ from lacet.map_data.elevation_import import import_elevation_raster
 from tests.apps import AppFactory
 from tests.builders import Headers
 from tests.map_data.builders import ORIGIN, build_way, import_entities, write_raster
+from tests.responses import get_error
 from tests.snapping.builders import build_snap_request
 
 SHORT_LEG_BODY = build_snap_request((0, 0), (500, 0)).model_dump()
@@ -35,13 +36,13 @@ def test_snap_reports_no_way_nearby_outside_every_region(
 
     response = client.post("/snap", json=body, headers=auth_headers)
 
-    assert (response.status_code, response.get_json()["code"]) == (422, "snap_no_way_nearby")
+    assert get_error(response) == (422, "snap_no_way_nearby")
 
 
 def test_snap_rejects_a_leg_over_50_km(client: FlaskClient, auth_headers: Headers) -> None:
     response = client.post("/snap", json=OVERLONG_LEG_BODY, headers=auth_headers)
 
-    assert (response.status_code, response.get_json()["code"]) == (422, "snap_leg_too_long")
+    assert get_error(response) == (422, "snap_leg_too_long")
 
 
 def test_snap_is_rate_limited(create_test_app: AppFactory, auth_headers: Headers) -> None:

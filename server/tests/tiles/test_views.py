@@ -4,6 +4,7 @@ from flask.testing import FlaskClient
 from lacet.tiles.source import TileIndex
 from tests.apps import AppFactory
 from tests.builders import Headers
+from tests.responses import get_error
 from tests.tiles.fakes import FakeTileSource, build_tile
 
 TILE_PATH = "/tiles/14/8469/5880"
@@ -80,7 +81,7 @@ def test_source_failure_answers_an_uncacheable_502(
 
     response = client.get(TILE_PATH, headers=auth_headers)
 
-    assert (response.status_code, response.get_json()["code"]) == (502, "tile_source_unavailable")
+    assert get_error(response) == (502, "tile_source_unavailable")
     assert response.headers["Cache-Control"] == "no-store"
 
 

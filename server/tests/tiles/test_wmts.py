@@ -9,7 +9,7 @@ from pydantic import SecretStr, ValidationError
 from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
-from lacet.settings import Settings
+from lacet.settings import Settings, SettingsError
 from lacet.tiles.settings import TileSettings
 from lacet.tiles.source import TileIndex, TileSourceError
 from lacet.tiles.wmts import WmtsTileSource, create_wmts_source
@@ -117,7 +117,7 @@ def test_source_created_from_settings_caches_tiles(
 
 
 def test_source_cannot_be_created_without_a_template(settings: Settings) -> None:
-    with pytest.raises(SystemExit, match="LACET_TILE_URL_TEMPLATE must be set"):
+    with pytest.raises(SettingsError, match="LACET_TILE_URL_TEMPLATE must be set"):
         create_wmts_source(settings)
 
 
