@@ -35,6 +35,6 @@ export async function blockDetailedTiles(page: Page): Promise<() => Promise<void
 export async function waitForStall(page: Page): Promise<void> {
   await expect(async () => {
     await page.clock.runFor('00:10');
-    await expect(page.getByRole('button', { name: 'Réessayer' })).toBeVisible({ timeout: 100 });
+    await expect(page.getByText('Téléchargement interrompu')).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [0] });
 }

@@ -16,7 +16,7 @@ import { useCameraState } from './cameraContext';
 export function MapNotice() {
   const { t } = useTranslation(['map', 'common']);
   const { basemap } = useUserServices();
-  const { tileSource, hasRefreshFailed } = useStore(basemap.store);
+  const { tileSource, failureCount } = useStore(basemap.store);
   const isOnline = useIsOnline();
   const camera = useCameraState((state) => state.settledCamera);
   const frame = useCameraState((state) => state.frame);
@@ -30,7 +30,7 @@ export function MapNotice() {
       </View>
     );
   }
-  if (!hasRefreshFailed) return null;
+  if (failureCount === 0) return null;
   return (
     <Banner
       tone="warning"

@@ -21,6 +21,8 @@ interface MapScreenProps extends Omit<TopoMapProps, 'frameInsets' | 'overlay'> {
   bottomControls?: ReactNode;
   /** True when every control is a round button in a corner: a route may be fitted between them. */
   hasCornerControlsOnly?: boolean;
+  /** True when the children darken the map, which then takes a light status bar. */
+  isMapDimmed?: boolean;
   /** A `MapSheet`. */
   sheet: ReactNode;
 }
@@ -30,6 +32,7 @@ export function MapScreen({
   topControls,
   bottomControls,
   hasCornerControlsOnly = false,
+  isMapDimmed = false,
   sheet,
   ...mapProps
 }: MapScreenProps) {
@@ -65,7 +68,7 @@ export function MapScreen({
 
   const overlay = (
     <>
-      <StatusBarScrim />
+      <StatusBarScrim isDark={isMapDimmed} />
       <Animated.View style={[styles.aboveSheet, aboveSheetStyle]}>
         <View
           onLayout={handleBottomLayout}

@@ -6,22 +6,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/lib/theme/tokens';
 
-const COLORS = [
-  'rgba(255, 255, 255, 0.95)',
-  'rgba(255, 255, 255, 0.75)',
-  'rgba(255, 255, 255, 0)',
-] as const;
+const LIGHT_COLORS = ['#FFFFFFF2', '#FFFFFFBF', '#FFFFFF00'] as const;
+const DARK_COLORS = ['#00000099', '#00000066', '#00000000'] as const;
 
-/** Keeps the status bar legible over the map, which is light in both themes. */
-export function StatusBarScrim() {
+/** Keeps the status bar legible over the map, whose colours do not follow the theme. */
+export function StatusBarScrim({ isDark }: { isDark: boolean }) {
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
   return (
     <>
-      {isFocused && <StatusBar style="dark" />}
+      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       {top > 0 && (
-        <LinearGradient colors={COLORS} style={[styles.scrim, { height: top + spacing.lg }]} />
+        <LinearGradient
+          colors={isDark ? DARK_COLORS : LIGHT_COLORS}
+          style={[styles.scrim, { height: top + spacing.lg }]}
+        />
       )}
     </>
   );

@@ -28,6 +28,7 @@ export function AreaMapScreen({ bbox, points, sheet }: AreaMapScreenProps) {
     <MapScreen
       fitBbox={bbox}
       hasCornerControlsOnly
+      isMapDimmed
       topControls={
         <MapControlRow>
           <BackButton variant="map" />

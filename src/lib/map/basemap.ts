@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from '@/lib/api/errors';
 import { reportError } from '@/lib/errors/reportError';
 import type { UserContext, UserService } from '@/lib/services/types';
+import { computeBackoffDelayMs } from '@/lib/sync/backoff';
 import type { TileAuthorization } from '@/platform/map';
 
 import { fetchTileSource, TILES_PATH, type TileSource } from './tileSourceApi';
@@ -12,13 +13,14 @@ const RECORD_KEY = 'tile-source';
 interface BasemapState {
   /** Null until the server's style has been fetched once; kept across launches after that. */
   tileSource: TileSource | null;
-  hasRefreshFailed: boolean;
+  /** Consecutive failed refreshes. */
+  failureCount: number;
   authorization: TileAuthorization | null;
 }
 
 export interface Basemap extends UserService {
   store: StoreApi<BasemapState>;
-  /** Never rejects: a failure sets `hasRefreshFailed`. */
+  /** Never rejects: a failure increments `failureCount`. */
   refreshTileSource(): Promise<void>;
 }
 
@@ -31,7 +33,7 @@ export function createBasemap(dependencies: BasemapDependencies): Basemap {
   const { api, config, network, platform, session, storage } = dependencies;
   const store = createStore<BasemapState>(() => ({
     tileSource: null,
-    hasRefreshFailed: false,
+    failureCount: 0,
     authorization: null,
   }));
   let unsubscribeFromSession: (() => void) | undefined;
@@ -45,34 +47,50 @@ export function createBasemap(dependencies: BasemapDependencies): Basemap {
   }
 
   async function refreshTileSource(): Promise<void> {
-    store.setState({ hasRefreshFailed: false });
     try {
       const tileSource = await fetchTileSource(api);
       if (isClosed) return;
-      store.setState({ tileSource });
-      await storage.records.write(RECORD_KEY, tileSource);
+      store.setState({ tileSource, failureCount: 0 });
+      await storage.records.write(RECORD_KEY, tileSource).catch(reportError);
     } catch (error) {
-      store.setState({ hasRefreshFailed: true });
+      store.setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
       if (!(error instanceof ApiError)) reportError(error);
     }
+  }
+
+  function startRefreshing(): () => void {
+    let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribeFromFailures = store.subscribe(({ failureCount }) => {
+      clearTimeout(retryTimeout);
+      if (failureCount === 0 || !network.store.getState().isOnline) return;
+      retryTimeout = setTimeout(
+        () => void refreshTileSource(),
+        computeBackoffDelayMs(failureCount),
+      );
+    });
+    const unsubscribeFromNetwork = network.store.subscribe(({ isOnline }, previous) => {
+      if (!isOnline || previous.isOnline) return;
+      store.setState({ failureCount: 0 });
+      void refreshTileSource();
+    });
+    void refreshTileSource();
+    return () => {
+      unsubscribeFromFailures();
+      unsubscribeFromNetwork();
+      clearTimeout(retryTimeout);
+    };
   }
 
   return {
     store,
     refreshTileSource,
+    start: startRefreshing,
 
     async load() {
       // The session publishes its token after `load`, and `start` runs after the first map mounts.
       unsubscribeFromSession = session.store.subscribe(() => setToken(session.getToken()));
       setToken(session.getToken());
       store.setState({ tileSource: await storage.records.read<TileSource>(RECORD_KEY) });
-    },
-
-    start() {
-      void refreshTileSource();
-      return network.store.subscribe(({ isOnline }, previous) => {
-        if (isOnline && !previous.isOnline) void refreshTileSource();
-      });
     },
 
     close() {

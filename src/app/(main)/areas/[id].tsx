@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AreaMapScreen } from '@/components/offline/AreaMapScreen';
 import { AreaSheet } from '@/components/offline/AreaSheet';
-import { MissingItemScreen } from '@/components/offline/MissingItemScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGoBack } from '@/components/ui/useGoBack';
 import { decodePolyline } from '@/lib/geo/polyline';
 import type { OfflineArea } from '@/lib/offline/offlineArea';
@@ -26,7 +28,11 @@ export default function AreaScreen() {
   }
 
   if (!area) {
-    return <MissingItemScreen title={t('missing.areaTitle')} message={t('missing.areaMessage')} />;
+    return (
+      <Screen header={<ScreenHeader hasBackButton />}>
+        <EmptyState icon="map-outline" title={t('missing.title')} message={t('missing.message')} />
+      </Screen>
+    );
   }
   return (
     <AreaMapScreen

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AreaMapScreen } from '@/components/offline/AreaMapScreen';
 import { AreaSheet } from '@/components/offline/AreaSheet';
 import { EstimateSheet } from '@/components/offline/EstimateSheet';
-import { MissingItemScreen } from '@/components/offline/MissingItemScreen';
+import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailableScreen';
 import { getAreaBbox } from '@/lib/offline/areaEstimate';
 import { useCoveringArea } from '@/lib/offline/useCoveringArea';
 import { useRoute } from '@/lib/routes/useRoute';
@@ -18,11 +18,7 @@ export default function DownloadScreen() {
   const bbox = route && getAreaBbox(route.bbox);
   const area = useCoveringArea(bbox);
 
-  if (!route || !bbox) {
-    return (
-      <MissingItemScreen title={t('missing.routeTitle')} message={t('missing.routeMessage')} />
-    );
-  }
+  if (!route || !bbox) return <RouteUnavailableScreen />;
   return (
     <AreaMapScreen
       bbox={area?.bbox ?? bbox}

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import type { ComponentProps } from 'react';
 import { AreaChart } from 'react-native-chart-kit/v2';
 import type { PanGesture } from 'react-native-gesture-handler';
@@ -21,7 +22,7 @@ async function renderProfile(props: Partial<ComponentProps<typeof ElevationProfi
   const context = await renderWithProviders(<ElevationProfile points={POINTS} {...props} />);
   fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: PLOT_WIDTH } } });
   // Gesture Handler installs a render's callbacks in a later task.
-  act(() => jest.runOnlyPendingTimers());
+  await act(() => setImmediate());
   return context;
 }
 
@@ -34,7 +35,7 @@ function listAxisLabels(): string[] {
   return labels.map(({ props }) => String(props.children).replace(/\s/g, ' '));
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
 
 it('names its lowest and highest elevations', async () => {
   await renderProfile();
@@ -99,7 +100,7 @@ it('draws the covered series up to the progress', async () => {
 it('says so when the track has no elevations', async () => {
   await renderWithProviders(<ElevationProfile points={buildStraightTrack({ climbM: null })} />);
 
-  expect(screen.getByText('Profil d’altitude indisponible')).toBeOnTheScreen();
+  expect(await screen.findByText('Profil d’altitude indisponible')).toBeOnTheScreen();
 });
 
 it('assumes the padding that the installed chart library applies', () => {

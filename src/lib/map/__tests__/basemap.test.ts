@@ -2,6 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '@test/createTestContext';
 
+beforeEach(() => jest.useFakeTimers());
+
 it('authorizes tile requests as soon as the session opens', async () => {
   const { platform, session } = await createTestContext();
 
@@ -35,12 +37,25 @@ it('keeps the tile source through a restart with no network', async () => {
   });
 });
 
+it('retries by itself after a failed request', async () => {
+  const { basemap, fakeApi } = await createTestContext();
+  fakeApi.failNextRequest('GET /tiles/style.json', 'service_unavailable');
+
+  basemap.start?.();
+  await jest.runAllTimersAsync();
+
+  expect(basemap.store.getState()).toMatchObject({
+    failureCount: 0,
+    tileSource: { attribution: 'Carte de test' },
+  });
+});
+
 it('fetches the tile source when the network returns', async () => {
   const { basemap, network, platform } = await createTestContext();
   network.start();
   platform.setOnline(false);
   basemap.start?.();
-  await waitFor(() => expect(basemap.store.getState().hasRefreshFailed).toBe(true));
+  await waitFor(() => expect(basemap.store.getState().failureCount).toBe(1));
 
   platform.setOnline(true);
 

@@ -86,9 +86,7 @@ export const offline: typeof french = {
     freeSpace: 'Free space',
   },
   missing: {
-    routeTitle: 'Route not available',
-    routeMessage: 'This route has been deleted.',
-    areaTitle: 'Map not found',
-    areaMessage: 'This map is no longer on this phone.',
+    title: 'Map not found',
+    message: 'This map is no longer on this phone.',
   },
 };

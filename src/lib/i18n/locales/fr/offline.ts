@@ -86,9 +86,7 @@ export const offline = {
     freeSpace: 'Espace libre',
   },
   missing: {
-    routeTitle: 'Parcours indisponible',
-    routeMessage: 'Ce parcours a été supprimé.',
-    areaTitle: 'Carte introuvable',
-    areaMessage: 'Cette carte n’est plus sur ce téléphone.',
+    title: 'Carte introuvable',
+    message: 'Cette carte n’est plus sur ce téléphone.',
   },
 };
