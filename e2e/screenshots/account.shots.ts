@@ -49,7 +49,7 @@ test('profile', async ({ page, account, saveScreenshot }) => {
   await pressButton('Annuler');
 
   await pressButton('Stockage');
-  await pressButton('Effacer les images temporaires');
+  await expect(page.getByText('Utilisés par Lacet')).toBeVisible();
   await saveScreenshot('profile-storage');
   await pressButton('Retour');
 

@@ -1,4 +1,6 @@
-import { loadSync, type Font } from 'opentype.js';
+import { readFileSync } from 'node:fs';
+
+import { parse, type Font } from 'opentype.js';
 
 import { createFormatter } from '@/lib/format/createFormatter';
 import { en } from '@/lib/i18n/locales/en';
@@ -13,7 +15,7 @@ function readFont(fontFamily: string): Font {
   const packageName = fontFamily.startsWith('BarlowCondensed') ? 'barlow-condensed' : 'barlow';
   const [, weight] = fontFamily.split('_');
   const path = require.resolve(`@expo-google-fonts/${packageName}/${weight}/${fontFamily}.ttf`);
-  return loadSync(path);
+  return parse(Uint8Array.from(readFileSync(path)).buffer);
 }
 
 function listDisplayedCharacters(): string[] {
