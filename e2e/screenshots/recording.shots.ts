@@ -20,7 +20,9 @@ test('following', async ({ page, account, saveScreenshot }) => {
   await page.clock.install();
   await openApp(page, account);
   await downloadAroundRoute(page, route.name);
-  await page.goto(`/follow?routeId=${route.id}`);
+  await page.getByRole('tab', { name: 'Parcours' }).click();
+  await page.getByRole('button', { name: route.name }).click();
+  await page.getByRole('button', { name: 'Suivre' }).click();
   await expect(page.getByText('GPS prêt')).toBeVisible();
   await waitForMapIdle(page);
   await saveScreenshot('recording-ready');

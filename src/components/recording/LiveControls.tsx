@@ -7,6 +7,8 @@ import { useConfirm } from '@/components/ui/useConfirm';
 import { useUserServices } from '@/lib/services/context';
 import { spacing } from '@/lib/theme/tokens';
 
+import { useResumeOuting } from './useResumeOuting';
+
 interface LiveControlsProps {
   isRecording: boolean;
   hasArrived: boolean;
@@ -16,7 +18,8 @@ export function LiveControls({ isRecording, hasArrived }: LiveControlsProps) {
   const { t } = useTranslation('recording');
   const { recorder } = useUserServices();
   const confirm = useConfirm();
-  const togglePause = useAction(isRecording ? recorder.pauseOuting : recorder.resumeOuting);
+  const resumeOuting = useResumeOuting();
+  const pause = useAction(recorder.pauseOuting);
   const stop = useAction(confirmStop);
 
   async function confirmStop() {
@@ -35,7 +38,7 @@ export function LiveControls({ isRecording, hasArrived }: LiveControlsProps) {
         variant={hasArrived ? 'secondary' : 'primary'}
         icon={isRecording ? 'pause' : 'play'}
         label={t(isRecording ? 'live.pause' : 'live.resume')}
-        onPress={togglePause.run}
+        onPress={isRecording ? pause.run : resumeOuting}
         style={styles.pauseButton}
       />
       <Button

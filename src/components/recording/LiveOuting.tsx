@@ -55,7 +55,7 @@ export function LiveOuting({ outing }: { outing: Outing }) {
         bottomControls={<RecenterButton isFollowing={isFollowing} onPress={followPosition} />}
         sheet={<LiveSheet outing={outing} onScrub={setScrubbedCoordinate} />}
       >
-        {route && <FollowedRouteLine points={route.points} />}
+        {route && <FollowedRouteLine points={route.points} position={fix} />}
         <LiveTrack track={track} />
         <ScrubMarker coordinate={scrubbedCoordinate} />
         {fix && <LivePosition fix={fix} />}

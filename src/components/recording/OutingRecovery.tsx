@@ -11,6 +11,7 @@ import { useUserServices } from '@/lib/services/context';
 
 import { PrimaryStats } from './LiveStats';
 import { useOpenOuting } from './useOpenOuting';
+import { useResumeOuting } from './useResumeOuting';
 
 /** At launch, offers to resume or finish an interrupted outing, and reopens an unsaved summary. */
 export function OutingRecovery() {
@@ -18,6 +19,8 @@ export function OutingRecovery() {
   const { recorder } = useUserServices();
   const pathname = usePathname();
   const openOuting = useOpenOuting();
+  const resumeOuting = useResumeOuting(showOuting);
+  const stop = useAction(() => recorder.stopOuting().then(showOuting));
   const interruptedOuting = useRecorderState((state) =>
     state.isRecoveryPending ? state.outing : null,
   );
@@ -29,10 +32,9 @@ export function OutingRecovery() {
   });
   useEffect(() => reopenSummary(), []);
 
-  const { run: applyChoice } = useAction(async (changeOuting: () => Promise<void>) => {
-    await changeOuting();
+  function showOuting() {
     if (pathname !== '/follow') openOuting();
-  });
+  }
 
   if (!interruptedOuting) return null;
   return (
@@ -41,17 +43,8 @@ export function OutingRecovery() {
       onClose={() => void recorder.endRecovery()}
       footer={
         <>
-          <Button
-            icon="play"
-            label={t('live.resume')}
-            onPress={() => applyChoice(recorder.resumeOuting)}
-          />
-          <Button
-            variant="secondary"
-            icon="stop"
-            label={t('live.finish')}
-            onPress={() => applyChoice(recorder.stopOuting)}
-          />
+          <Button icon="play" label={t('live.resume')} onPress={resumeOuting} />
+          <Button variant="secondary" icon="stop" label={t('live.finish')} onPress={stop.run} />
         </>
       }
     >

@@ -68,7 +68,9 @@ export function ReadyLayout({
           }
         />
       }
-      bottomControls={<RecenterButton isFollowing={isFollowing} onPress={followPosition} />}
+      bottomControls={
+        !fitBbox && <RecenterButton isFollowing={isFollowing} onPress={followPosition} />
+      }
       sheet={
         <MapSheet
           snapPoints={['header', 'content']}

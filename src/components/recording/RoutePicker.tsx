@@ -1,27 +1,20 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { RouteThumbnail } from '@/components/map/RouteThumbnail';
-import { OfflineBadge } from '@/components/offline/OfflineBadge';
+import { RouteOption } from '@/components/offline/RouteOption';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ModalSheet } from '@/components/ui/ModalSheet';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { computeDistanceM } from '@/lib/geo/distance';
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 import type { Coordinate } from '@/lib/routes/types';
 import { useRoutes } from '@/lib/routes/useRoutes';
-import { spacing } from '@/lib/theme/tokens';
 
 import { useDescribeRoute } from './useDescribeRoute';
 
 const MAX_LISTED_ROUTE_COUNT = 12;
-const THUMBNAIL_SIZE = 64;
 
 export function RoutePicker({ position }: { position: Coordinate | null }) {
   const { t } = useTranslation('recording');
@@ -82,32 +75,3 @@ function RoutePickerSheet({ initialPosition, onClose }: RoutePickerSheetProps) {
     </ModalSheet>
   );
 }
-
-interface RouteOptionProps {
-  route: RouteRecord;
-  description: string;
-  onPress: () => void;
-}
-
-function RouteOption({ route, description, onPress }: RouteOptionProps) {
-  return (
-    <Touchable onPress={onPress} style={styles.option}>
-      <RouteThumbnail previewPolyline={route.previewPolyline} size={THUMBNAIL_SIZE} />
-      <View style={styles.texts}>
-        <Text variant="title" numberOfLines={2}>
-          {route.name}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-        <OfflineBadge bbox={route.bbox} />
-      </View>
-      <Icon name="chevron-forward" size={18} color="textCaption" />
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
-});

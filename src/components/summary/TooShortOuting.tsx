@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useResumeOuting } from '@/components/recording/useResumeOuting';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -10,7 +11,7 @@ import { useUserServices } from '@/lib/services/context';
 export function TooShortOuting() {
   const { t } = useTranslation(['summary', 'common']);
   const { recorder } = useUserServices();
-  const resume = useAction(recorder.resumeOuting);
+  const resumeOuting = useResumeOuting();
   const discard = useAction(recorder.removeOuting);
 
   return (
@@ -20,7 +21,7 @@ export function TooShortOuting() {
         title={t('tooShort.title')}
         message={t('tooShort.body')}
       >
-        <Button icon="play" label={t('tooShort.resume')} onPress={resume.run} />
+        <Button icon="play" label={t('tooShort.resume')} onPress={resumeOuting} />
         <Button variant="danger" label={t('common:actions.delete')} onPress={discard.run} />
       </EmptyState>
     </Screen>

@@ -10,20 +10,22 @@ export interface JournalEntry {
   lastFix: LocationFix | null;
 }
 
-/**
- * The journal is a JSON text sequence (RFC 7464). An entry starts with a record separator and ends
- * with a line feed, so one that was cut short by a kill is detected and harms no later entry.
- */
-const RECORD_SEPARATOR = '\u001E';
-const LINE_FEED = '\n';
-
+/** The leading line feed ends any entry that a kill cut short, so that it harms no later one. */
 export function serializeJournalEntry(entry: JournalEntry): string {
-  return RECORD_SEPARATOR + JSON.stringify(entry) + LINE_FEED;
+  return `\n${JSON.stringify(entry)}\n`;
 }
 
+/** Skips the lines that a kill or a power loss left incomplete. */
 export function parseJournal(text: string): JournalEntry[] {
   return text
-    .split(RECORD_SEPARATOR)
-    .filter((entryText) => entryText.endsWith(LINE_FEED))
-    .map((entryText) => JSON.parse(entryText) as JournalEntry);
+    .split('\n')
+    .filter((line) => line !== '')
+    .flatMap((line) => {
+      try {
+        return [JSON.parse(line) as JournalEntry];
+      } catch (error) {
+        if (error instanceof SyntaxError) return [];
+        throw error;
+      }
+    });
 }

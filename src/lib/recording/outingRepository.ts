@@ -10,7 +10,7 @@ import type { Recording } from './recording';
 const RECORDING_KEY = 'recording';
 const DIRECTORY_PATH = 'recording';
 const ROUTE_PATH = `${DIRECTORY_PATH}/route.json`;
-const JOURNAL_PATH = `${DIRECTORY_PATH}/journal.json-seq`;
+const JOURNAL_PATH = `${DIRECTORY_PATH}/journal.jsonl`;
 
 /** Stores one outing. Its record is written last and removed first, so it never lacks its files. */
 export function createOutingRepository({ records, files }: Pick<UserStorage, 'records' | 'files'>) {

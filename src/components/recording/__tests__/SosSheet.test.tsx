@@ -33,7 +33,7 @@ it('shows the last fix, even one too inaccurate to record', async () => {
     `Degrés, minutes, secondes 45° 12' 32" N, 6° 05' 59" E`,
     'Altitude 1 377 m',
     'Précision ± 45 m',
-    'Relevée il y a 12 s',
+    'Âge du relevé 12 s',
   ]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }

@@ -53,6 +53,25 @@ describe('at the launch after a kill', () => {
     expect(screen.getByLabelText('Durée 10:01')).toBeOnTheScreen();
   });
 
+  it('asks again for a one-time permission that has expired', async () => {
+    const { platform } = await renderRelaunchedApp();
+    platform.location.access = 'undetermined';
+
+    await pressControl('Reprendre');
+
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('links to the settings when the permission was revoked', async () => {
+    const { platform } = await renderRelaunchedApp();
+    platform.location.access = 'denied';
+
+    await pressControl('Reprendre');
+    await pressControl('Ouvrir les réglages');
+
+    expect(platform.systemSettings.openedPages).toEqual(['app']);
+  });
+
   it('finishes into the summary', async () => {
     await renderRelaunchedApp();
 

@@ -28,3 +28,9 @@ it('loses only the truncated entry, wherever the write was cut', () => {
     expect(parseJournal(text)).toEqual([firstEntry, lastEntry]);
   }
 });
+
+it('skips the zero bytes that a power loss can leave', () => {
+  const entry = buildEntry(0);
+
+  expect(parseJournal(`${serializeJournalEntry(entry)}\0\0\0\0"}\n`)).toEqual([entry]);
+});

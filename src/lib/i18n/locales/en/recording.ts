@@ -82,6 +82,7 @@ export const recording: typeof french = {
     arrival: 'Arrival',
     pause: 'Pause',
     resume: 'Resume',
+    resumeFailed: 'Lacet needs your location to resume.',
     finish: 'Finish',
     minimize: 'Minimise',
     recenter: 'Centre on my position',
