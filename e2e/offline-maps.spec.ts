@@ -32,7 +32,7 @@ test('a downloaded area is drawn after a restart with no network', async ({ page
 
 test('a deleted area leaves its route over a plain background with a notice', async ({ page }) => {
   await downloadAroundRoute(page, ROUTE_NAME);
-  await page.getByRole('button', { name: `Supprimer la carte de ${ROUTE_NAME}` }).click();
+  await page.getByRole('button', { name: 'Supprimer la carte' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Supprimer' }).click();
   await expect(page.getByText('Carte supprimée')).toBeVisible();
 

@@ -8,9 +8,9 @@ import { listGeometryCoordinates } from '@test/listGeometryCoordinates';
 
 import type { MapContainer } from '../../dev/preview/map/createMapLibreMap';
 
-/** A plain background with a route on it has one colour on nearly every pixel; a topo map does not. */
-const MAX_TOPOGRAPHIC_DOMINANT_COLOR_SHARE = 0.3;
-const MIN_PLAIN_DOMINANT_COLOR_SHARE = 0.5;
+/** Bounds on `measureDetailShare`. Tiles need not fill the view, part of which is under a sheet. */
+const MIN_TOPOGRAPHIC_DETAIL_SHARE = 0.4;
+const MAX_PLAIN_DETAIL_SHARE = 0.1;
 const DRAG_STEP_COUNT = 8;
 
 /** Waits for the visible map: screens lower in the stack keep theirs mounted. */
@@ -90,8 +90,8 @@ export async function getSourceCoordinates(page: Page, sourceId: string): Promis
   return geometry ? listGeometryCoordinates(geometry) : [];
 }
 
-/** The share of the map's rendered pixels that have its most frequent colour. */
-async function measureDominantColorShare(page: Page): Promise<number> {
+/** The share of the map's rendered pixels that have neither of its 2 most frequent colours. */
+async function measureDetailShare(page: Page): Promise<number> {
   return (await getMap(page)).evaluate((map) => {
     const { clientWidth: width, clientHeight: height } = map.getContainer();
     const context = new OffscreenCanvas(width, height).getContext('2d');
@@ -101,24 +101,22 @@ async function measureDominantColorShare(page: Page): Promise<number> {
     context.drawImage(map.getCanvas(), 0, 0, width, height);
     const pixels = new Uint32Array(context.getImageData(0, 0, width, height).data.buffer);
     const pixelCounts = new Map<number, number>();
-    let maxCount = 0;
-    for (const color of pixels) {
-      const count = (pixelCounts.get(color) ?? 0) + 1;
-      pixelCounts.set(color, count);
-      maxCount = Math.max(maxCount, count);
-    }
-    return maxCount / pixels.length;
+    for (const color of pixels) pixelCounts.set(color, (pixelCounts.get(color) ?? 0) + 1);
+    const [firstCount = 0, secondCount = 0] = [...pixelCounts.values()].sort(
+      (first, second) => second - first,
+    );
+    return 1 - (firstCount + secondCount) / pixels.length;
   });
 }
 
 /** Fails on the placeholder tile and on the plain background alike. */
 export async function expectTopographicTiles(page: Page): Promise<void> {
   await expect
-    .poll(() => measureDominantColorShare(page), { message: 'topographic tiles should be drawn' })
-    .toBeLessThan(MAX_TOPOGRAPHIC_DOMINANT_COLOR_SHARE);
+    .poll(() => measureDetailShare(page), { message: 'topographic tiles should be drawn' })
+    .toBeGreaterThan(MIN_TOPOGRAPHIC_DETAIL_SHARE);
 }
 
 export async function expectPlainBackground(page: Page): Promise<void> {
   await waitForMapIdle(page);
-  expect(await measureDominantColorShare(page)).toBeGreaterThan(MIN_PLAIN_DOMINANT_COLOR_SHARE);
+  expect(await measureDetailShare(page)).toBeLessThan(MAX_PLAIN_DETAIL_SHARE);
 }

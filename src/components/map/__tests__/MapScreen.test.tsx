@@ -114,7 +114,7 @@ describe('base map', () => {
 
     await renderAsScreen(<RouteMap />, context);
 
-    expect(await screen.findByText('Le fond de carte est indisponible.')).toBeOnTheScreen();
+    expect(await screen.findByText('Fond de carte indisponible')).toBeOnTheScreen();
     expect(getSourceCoordinates('route')).toHaveLength(NORTHWARD_TRACK.length);
   });
 

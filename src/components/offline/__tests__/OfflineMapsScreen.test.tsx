@@ -74,7 +74,7 @@ describe('areas', () => {
   it('cancels a download', async () => {
     const { platform } = await renderAreas(buildArea({ progress: 0.5 }, { state: 'downloading' }));
 
-    await pressButton('Annuler le téléchargement de Boucle des lacs');
+    await pressButton('Annuler le téléchargement de « Boucle des lacs »');
 
     expect(await screen.findByText('Téléchargement annulé')).toBeOnTheScreen();
     expect(platform.offlinePacks.packs.size).toBe(0);
@@ -87,7 +87,7 @@ describe('areas', () => {
     await pressButton('Réessayer');
 
     expect(
-      await screen.findByRole('progressbar', { name: 'Téléchargement de Boucle des lacs' }),
+      await screen.findByRole('progressbar', { name: 'Téléchargement de « Boucle des lacs »' }),
     ).toBeOnTheScreen();
   });
 
@@ -98,7 +98,7 @@ describe('areas', () => {
     'leaves $expectedPackCount pack when the deletion is answered "$answer"',
     async ({ answer, expectedPackCount }) => {
       const { platform } = await renderAreas(buildArea());
-      await pressButton('Supprimer la carte de Boucle des lacs');
+      await pressButton('Supprimer la carte de « Boucle des lacs »');
 
       await pressButton(answer);
 
@@ -149,6 +149,6 @@ describe('route chooser', () => {
   it('offers to draw a route when there is none', async () => {
     await openRouteChooser([]);
 
-    expect(await screen.findByRole('button', { name: 'Créer un itinéraire' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Tracer un itinéraire' })).toBeOnTheScreen();
   });
 });

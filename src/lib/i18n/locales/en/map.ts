@@ -5,7 +5,7 @@ export const map: typeof french = {
   end: { label: 'Finish', initial: 'F' },
   notice: {
     notDownloaded: 'No map downloaded for this area',
-    unreachable: 'The base map is unavailable.',
+    unreachable: 'Base map unavailable',
   },
   profile: {
     label: 'Elevation profile, from {{min}} to {{max}}',

@@ -22,7 +22,7 @@ export const offline: typeof french = {
     waitingForNetwork: 'Waiting for a connection',
     downloading: '{{size}} of {{total}} · {{percent}}',
     ready: '{{size}} · {{date}}',
-    progressLabel: 'Download of {{name}}',
+    progressLabel: 'Download of “{{name}}”',
   },
   failures: {
     stalled: 'Connection lost at {{percent}}',
@@ -33,9 +33,9 @@ export const offline: typeof french = {
   },
   refusals: {
     tile_count_limit:
-      'This area is too large: {{tileCount}} map tiles, and the limit is {{maxTileCount}}. Split the route into stages.',
+      'This area is too large for one map ({{tileCount}} tiles, {{maxTileCount}} at most). Split the route into stages.',
     total_size_limit: 'Your maps would exceed the {{limit}} limit. Delete one to make room.',
-    storage_full: 'This phone does not have enough free space for this map.',
+    storage_full: 'Not enough room on this phone. Free up space, then try again.',
   },
   emptyArea: 'There is no map around “{{name}}”. Nothing was saved.',
   actions: {
@@ -43,9 +43,9 @@ export const offline: typeof french = {
     download: 'Download the map',
     downloadLater: 'Download when back online',
     cancel: 'Cancel the download',
-    cancelNamed: 'Cancel the download of {{name}}',
+    cancelNamed: 'Cancel the download of “{{name}}”',
     delete: 'Delete the map',
-    deleteNamed: 'Delete the map of {{name}}',
+    deleteNamed: 'Delete the map of “{{name}}”',
     manage: 'Manage my maps',
     done: 'Done',
   },
@@ -62,7 +62,7 @@ export const offline: typeof french = {
     showMore: 'Show more routes',
     emptyTitle: 'No routes yet',
     emptyMessage: 'Draw a route, then download the map around it.',
-    createRoute: 'Create a route',
+    createRoute: 'Draw a route',
   },
   download: {
     title: 'Download around route',

@@ -3,7 +3,7 @@ export const map = {
   end: { label: 'Arrivée', initial: 'A' },
   notice: {
     notDownloaded: 'Pas de carte téléchargée pour cette zone',
-    unreachable: 'Le fond de carte est indisponible.',
+    unreachable: 'Fond de carte indisponible',
   },
   profile: {
     label: 'Profil d’altitude, de {{min}} à {{max}}',

@@ -16,11 +16,11 @@ export const offline = {
       'Téléchargez la carte autour d’un parcours avant de partir : elle restera lisible en pleine montagne.',
   },
   status: {
-    queued: 'En file d’attente · environ {{size}}',
+    queued: 'En attente · environ {{size}}',
     waitingForNetwork: 'En attente du réseau',
     downloading: '{{size}} sur {{total}} · {{percent}}',
     ready: '{{size}} · {{date}}',
-    progressLabel: 'Téléchargement de {{name}}',
+    progressLabel: 'Téléchargement de « {{name}} »',
   },
   failures: {
     stalled: 'Connexion perdue à {{percent}}',
@@ -31,10 +31,10 @@ export const offline = {
   },
   refusals: {
     tile_count_limit:
-      'Cette zone est trop grande : {{tileCount}} tuiles de carte, pour {{maxTileCount}} au plus. Découpez le parcours en étapes.',
+      'Cette zone est trop grande pour une seule carte ({{tileCount}} tuiles, {{maxTileCount}} au plus). Découpez le parcours en étapes.',
     total_size_limit:
       'Vos cartes dépasseraient la limite de {{limit}}. Supprimez-en une pour faire de la place.',
-    storage_full: 'Il n’y a pas assez d’espace libre sur ce téléphone pour cette carte.',
+    storage_full: 'Pas assez de place sur ce téléphone. Libérez de l’espace, puis réessayez.',
   },
   emptyArea: 'Aucune carte n’existe autour de « {{name}} ». Rien n’a été enregistré.',
   actions: {
@@ -42,9 +42,9 @@ export const offline = {
     download: 'Télécharger la carte',
     downloadLater: 'Télécharger au retour du réseau',
     cancel: 'Annuler le téléchargement',
-    cancelNamed: 'Annuler le téléchargement de {{name}}',
+    cancelNamed: 'Annuler le téléchargement de « {{name}} »',
     delete: 'Supprimer la carte',
-    deleteNamed: 'Supprimer la carte de {{name}}',
+    deleteNamed: 'Supprimer la carte de « {{name}} »',
     manage: 'Gérer mes cartes',
     done: 'Terminé',
   },
@@ -61,7 +61,7 @@ export const offline = {
     showMore: 'Afficher plus de parcours',
     emptyTitle: 'Aucun parcours pour l’instant',
     emptyMessage: 'Tracez un itinéraire, puis téléchargez la carte qui l’entoure.',
-    createRoute: 'Créer un itinéraire',
+    createRoute: 'Tracer un itinéraire',
   },
   download: {
     title: 'Télécharger autour du parcours',

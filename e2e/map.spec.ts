@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+
+import type { Point } from '@/lib/map/mercator';
+
+import { openApp } from './support/device';
+import { expect, test } from './support/fixtures';
+import { getPagePoint } from './support/map';
+import { drawRoute, expectWaypointCount, getButton, getCenter, LAKE_LOOP } from './support/planner';
+
+const SWIPE_STEP_COUNT = 4;
+
+test.use({ hasTouch: true });
+
+/** Moves a finger as soon as it touches the screen. */
+async function swipeScreen(page: Page, start: Point, offset: Point) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+    const fraction = step / SWIPE_STEP_COUNT;
+    const point = { x: start.x + offset.x * fraction, y: start.y + offset.y * fraction };
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a thumb beside a point drags it, without panning the map or adding a point', async ({
+  page,
+  account,
+}) => {
+  await openApp(page, account, '/planner');
+  await page.getByRole('switch', { name: 'Suivre les sentiers' }).click();
+  await drawRoute(page);
+  const mapReference = await getPagePoint(page, LAKE_LOOP[0]);
+  const { x, y } = await getCenter(getButton(page, 'Point 2'));
+
+  await swipeScreen(page, { x: x - 19, y }, { x: -40, y: 32 });
+
+  await expect
+    .poll(() => getCenter(getButton(page, 'Point 2')))
+    .toEqual({ x: expect.closeTo(x - 40, 0), y: expect.closeTo(y + 32, 0) });
+  expect(await getPagePoint(page, LAKE_LOOP[0])).toEqual(mapReference);
+  await expectWaypointCount(page, 3);
+});
