@@ -26,7 +26,7 @@ DEMO_METADATA = TileSourceMetadata(
     center_lat=45.20898,
     center_lon=6.09975,
     default_zoom=13,
-    average_tile_bytes=28_000,
+    average_tile_bytes=41_000,
 )
 
 
