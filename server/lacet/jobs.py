@@ -1,5 +1,7 @@
 """The Celery application. Each domain declares its tasks with `shared_task` in `tasks.py`."""
 
+import ssl
+
 from celery import Celery, Task
 from celery.schedules import crontab
 from flask import Flask
@@ -34,6 +36,7 @@ def init_celery(app: Flask, settings: Settings) -> None:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
+    is_tls_enabled = settings.redis_url.startswith("rediss://")
     celery_app = Celery("lacet", task_cls=AppContextTask, set_as_current=False)
     celery_app.conf.update(
         beat_schedule={
@@ -41,6 +44,8 @@ def init_celery(app: Flask, settings: Settings) -> None:
             for name, schedule in SCHEDULE_BY_TASK_NAME.items()
         },
         broker_url=settings.redis_url,
+        # By default, Celery does not verify the certificate of a rediss:// server.
+        broker_use_ssl={"ssl_cert_reqs": ssl.CERT_REQUIRED} if is_tls_enabled else None,
         # A worker reconnects indefinitely, while a request that publishes a task fails at once.
         broker_connection_max_retries=None,
         broker_transport_options={

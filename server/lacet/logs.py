@@ -8,6 +8,7 @@ from typing import TextIO
 
 import structlog
 from flask import Flask, Response, g, request
+from structlog.dev import ConsoleRenderer, plain_traceback
 from structlog.typing import ExcInfo, Processor
 
 from lacet.settings import Settings
@@ -56,7 +57,7 @@ def get_route_pattern() -> str | None:
 
 def _create_renderers(settings: Settings) -> list[Processor]:
     if settings.log_format == "console":
-        return [structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)]
+        return [ConsoleRenderer(colors=False, exception_formatter=plain_traceback)]
     return [
         structlog.processors.ExceptionRenderer(_format_exception),
         structlog.processors.JSONRenderer(),

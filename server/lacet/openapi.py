@@ -41,6 +41,7 @@ def _complete_document(document: JsonObject) -> JsonObject:
     for operations in document["paths"].values():
         for operation in operations.values():
             _complete_operation(operation)
+            _declare_uuid_parameters(operation)
     schemas = document["components"].pop("schemas", {})
     # APIFlask registers a nested model once per parent, as "Parent.Child".
     definitions = {_get_schema_name(name): schema for name, schema in schemas.items()}
@@ -63,6 +64,13 @@ def _complete_operation(operation: JsonObject) -> None:
         codes.append(ErrorCode.UNAUTHORIZED)
     for status, response in describe_errors(*codes).items():
         operation["responses"].setdefault(str(status), response)
+
+
+def _declare_uuid_parameters(operation: JsonObject) -> None:
+    """APIFlask describes Flask's `uuid` converter as any string."""
+    for parameter in operation["parameters"]:
+        if parameter["in"] == "path" and parameter["name"].endswith("_id"):
+            parameter["schema"]["format"] = "uuid"
 
 
 def _get_schema_name(reference: str) -> str:

@@ -7,9 +7,11 @@ from collections.abc import Iterator
 from pathlib import Path
 
 import pytest
+import structlog
 from apiflask import APIFlask
 from celery.contrib.testing.worker import start_worker
 from flask.testing import FlaskClient
+from structlog.processors import LogfmtRenderer, format_exc_info
 
 from dev.databases import create_temporary_database, delete_redis_keys
 from dev.settings import get_dev_variable
@@ -37,6 +39,8 @@ def pytest_configure() -> None:
     for name in list(os.environ):
         if name.startswith(ENVIRONMENT_PREFIX):
             del os.environ[name]
+    # The default renderer takes seconds to print the local variables of a traceback.
+    structlog.configure(processors=[format_exc_info, LogfmtRenderer()])
 
 
 @pytest.fixture(scope="session")

@@ -31,11 +31,12 @@ REQUEST_FIELDS = {
 
 @pytest.fixture
 def log_output(settings: Settings) -> Iterator[StringIO]:
+    previous_config = structlog.get_config()
     output = StringIO()
     configure_logging(settings, output)
     yield output
     logging.getLogger().handlers.clear()
-    structlog.reset_defaults()
+    structlog.configure(**previous_config)
 
 
 def parse_entries(log_output: StringIO) -> list[dict[str, str]]:
