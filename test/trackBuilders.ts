@@ -76,7 +76,8 @@ export function buildWindingTrack({
   let position = start;
   return Array.from({ length: pointCount }, (_, index) => {
     const point = {
-      ...position,
+      lat: position.lat,
+      lon: position.lon,
       ele: 1500 + 400 * Math.sin(index / 300) + 6 * Math.sin(index / 7),
     };
     const bearingDeg = (300 * index) / pointCount + 70 * Math.sin(index / 15);

@@ -6,7 +6,7 @@ import type { Planner } from '@/lib/planner/planner';
 import { usePlan } from '@/lib/planner/usePlan';
 
 const EDIT_ACTIONS = [
-  { type: 'closeLoop', icon: { material: 'autorenew' } },
+  { type: 'closeLoop', icon: 'sync' },
   { type: 'outAndBack', icon: 'swap-horizontal' },
   { type: 'reverse', icon: 'swap-vertical' },
 ] as const;

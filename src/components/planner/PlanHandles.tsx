@@ -27,6 +27,7 @@ export interface HandleDrag {
 
 interface PlanHandlesProps {
   planner: Planner;
+  draggedHandleId: number | undefined;
   onDragChange: (drag: HandleDrag | null) => void;
 }
 
@@ -50,6 +51,7 @@ export const PlanHandles = memo(function PlanHandles(props: PlanHandlesProps) {
 
 function HandleMarker({
   planner,
+  draggedHandleId,
   onDragChange,
   handle,
   isSelected,
@@ -80,6 +82,8 @@ function HandleMarker({
   };
 
   if (type === 'midpoint') {
+    // A drag removes legs from the map, which would leave their midpoints off the line.
+    const isVisible = draggedHandleId === undefined || draggedHandleId === id;
     return (
       <MapMarker
         {...dragProps}
@@ -87,7 +91,7 @@ function HandleMarker({
         zIndex={Z_INDICES.midpoint}
         onPress={splitLeg}
       >
-        <MidpointDot />
+        {isVisible && <MidpointDot />}
       </MapMarker>
     );
   }

@@ -36,7 +36,7 @@ export function PlanLayers({ planner }: { planner: Planner }) {
           points={joinLines(fixedEnds.map((end) => [end, drag.coordinate]))}
         />
       )}
-      <PlanHandles planner={planner} onDragChange={setDrag} />
+      <PlanHandles planner={planner} draggedHandleId={draggedHandle?.id} onDragChange={setDrag} />
     </>
   );
 }

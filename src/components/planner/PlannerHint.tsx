@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/tokens';
 
 interface PlannerHintProps {
@@ -12,19 +14,31 @@ interface PlannerHintProps {
 
 export function PlannerHint({ hasStart, minHeight }: PlannerHintProps) {
   const { t } = useTranslation('planner');
+  const styles = useStyles();
   const step = hasStart ? 'next' : 'start';
 
   return (
-    <Banner
-      tone="accent"
-      icon={{ material: 'gesture-tap' }}
-      title={t(`hint.${step}.title`)}
-      message={t(`hint.${step}.message`)}
-      style={[styles.hint, { minHeight }]}
-    />
+    <View accessible aria-live="polite" style={[styles.hint, { minHeight }]}>
+      <Icon name={{ material: 'gesture-tap' }} size={36} color="accentText" />
+      <View style={styles.texts}>
+        <Text variant="title">{t(`hint.${step}.title`)}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {t(`hint.${step}.message`)}
+        </Text>
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { gap: spacing.md, paddingHorizontal: spacing.lg, borderRadius: radii.control },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentTint,
+  },
+  texts: { flex: 1 },
+}));

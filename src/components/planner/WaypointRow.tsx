@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
+import { MarkerBadge } from '@/components/map/MarkerBadge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MarkerBadge } from '@/components/map/MarkerBadge';
 import { joinLabels } from '@/lib/format/joinLabels';
 import { useFormatter } from '@/lib/format/useFormatter';
 import type { PlanEdit } from '@/lib/planner/planEdits';

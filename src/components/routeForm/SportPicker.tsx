@@ -18,6 +18,7 @@ export function SportPicker({ value, onChange }: SportPickerProps) {
       {SPORTS.map((sport) => (
         <View key={sport} style={styles.option}>
           <Chip
+            isStretched
             role="radio"
             label={t(`common:sportsShort.${sport}`)}
             icon={SPORT_ICONS[sport]}

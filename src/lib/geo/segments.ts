@@ -14,14 +14,23 @@ export function splitIntoSegments(points: readonly TrackPoint[]): TrackPoint[][]
   return segments;
 }
 
+export function removeTimestamp(point: TrackPoint): TrackPoint {
+  if (point.t === undefined) return point;
+  const { t, ...untimedPoint } = point;
+  return untimedPoint;
+}
+
+export function setSegmentStart(point: TrackPoint, isFlagged: boolean): TrackPoint {
+  if (Boolean(point.isSegmentStart) === isFlagged) return point;
+  const { isSegmentStart, ...unflaggedPoint } = point;
+  return isFlagged ? { ...point, isSegmentStart: true } : unflaggedPoint;
+}
+
 /** Moves each `isSegmentStart` flag to the other side of its gap. Drops timestamps. */
 export function reverseTrack(points: readonly TrackPoint[]): TrackPoint[] {
   return points
-    .map(({ lat, lon, ele }, index) => {
-      const point: TrackPoint = { lat, lon };
-      if (ele !== undefined) point.ele = ele;
-      if (points[index + 1]?.isSegmentStart) point.isSegmentStart = true;
-      return point;
-    })
+    .map((point, index) =>
+      setSegmentStart(removeTimestamp(point), points[index + 1]?.isSegmentStart === true),
+    )
     .reverse();
 }

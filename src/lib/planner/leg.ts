@@ -1,7 +1,7 @@
 import { hasMissingElevations } from '@/lib/geo/climb';
 import { computeCumulativeDistancesM, computeDistanceM } from '@/lib/geo/distance';
 import { findIndexAtDistance, getPointAtDistance, interpolatePoint } from '@/lib/geo/interpolation';
-import { reverseTrack } from '@/lib/geo/segments';
+import { reverseTrack, setSegmentStart } from '@/lib/geo/segments';
 import type { Coordinate, TrackPoint } from '@/lib/routes/types';
 
 import { createPlanId, type DrawingOptions, isSameCoordinate, type Leg } from './plan';
@@ -64,10 +64,7 @@ export function reverseLeg(leg: Leg, options: DrawingOptions): Leg {
 /** A gap belongs to the leg that ends after it, so a leg's first point never flags one. */
 export function clearLeadingSegmentStart(points: TrackPoint[]): TrackPoint[] {
   const first = points[0];
-  if (!first?.isSegmentStart) return points;
-  const unflaggedPoint = { ...first };
-  delete unflaggedPoint.isSegmentStart;
-  return [unflaggedPoint].concat(points.slice(1));
+  return first?.isSegmentStart ? points.toSpliced(0, 1, setSegmentStart(first, false)) : points;
 }
 
 /** Splits at `leg.midpoint` without changing the geometry. */

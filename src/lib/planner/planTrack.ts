@@ -1,5 +1,6 @@
 import { computeCumulativeDistancesM } from '@/lib/geo/distance';
 import { findIndexAtDistance } from '@/lib/geo/interpolation';
+import { removeTimestamp } from '@/lib/geo/segments';
 import type { RouteTrack } from '@/lib/routes/routeRecord';
 import type { TrackPoint } from '@/lib/routes/types';
 
@@ -44,7 +45,7 @@ export function convertTrackToPlan(track: RouteTrack): Plan {
   );
 
   return {
-    waypoints: points.filter((_, index) => indexSet.has(index)).map(createWaypoint),
+    waypoints: indices.flatMap((index) => points[index] ?? []).map(createWaypoint),
     legs: indices.slice(1).map((endIndex, legIndex) =>
       createLeg(clearLeadingSegmentStart(points.slice(indices[legIndex], endIndex + 1)), {
         isSnapped: snappedIndices.has(endIndex),
@@ -64,11 +65,4 @@ function selectHandleIndices(points: TrackPoint[]): number[] {
   return Array.from({ length: legCount - 1 }, (_, index) =>
     findIndexAtDistance(cumulativeDistancesM, (distanceM * (index + 1)) / legCount),
   );
-}
-
-function removeTimestamp({ lat, lon, ele, isSegmentStart }: TrackPoint): TrackPoint {
-  const point: TrackPoint = { lat, lon };
-  if (ele !== undefined) point.ele = ele;
-  if (isSegmentStart) point.isSegmentStart = true;
-  return point;
 }

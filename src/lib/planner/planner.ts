@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ApiErrorCode } from '@/lib/api/errors';
 import { MAX_POINT_COUNT } from '@/lib/routes/limits';

@@ -16,5 +16,5 @@ export function usePlanStats(planner: Planner) {
 
   const isClimbUnknown = summary.hasMissingElevations && !isResolving;
   const stats = isClimbUnknown ? { ...summary, climbM: null, descentM: null } : summary;
-  return { ...stats, isResolving, durationS: estimateDurationS({ ...stats, sport }) };
+  return { ...stats, isResolving, durationS: estimateDurationS({ ...summary, sport }) };
 }

@@ -75,7 +75,7 @@ describe('a new leg', () => {
     ['snap_no_connection', /Aucun sentier ne relie/],
     ['snap_leg_too_long', /trop long/],
     ['lostRequest', /Connexion impossible/],
-    ['internal_error', /ne répond pas/],
+    ['internal_error', /Impossible de suivre/],
   ] as const)('says why it stays straight after %s', async (failure, expectedMessage) => {
     const { fakeApi } = await openPlanner();
     fakeApi.failNextRequest('POST /snap', failure);

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
 import { setImmediate } from 'node:timers/promises';
+
+import { act, screen } from '@testing-library/react-native';
 
 import type { Coordinate } from '@/lib/routes/types';
 import { createTestContext, type TestContext } from '@test/createTestContext';

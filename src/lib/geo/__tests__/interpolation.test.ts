@@ -1,6 +1,5 @@
-import { buildTrackFromElevations, joinSegments } from '@test/trackBuilders';
-
 import type { TrackPoint } from '@/lib/routes/types';
+import { buildTrackFromElevations, joinSegments } from '@test/trackBuilders';
 
 import { computeCumulativeDistancesM } from '../distance';
 import { getPointAtDistance } from '../interpolation';

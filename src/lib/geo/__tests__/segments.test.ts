@@ -1,11 +1,10 @@
+import type { TrackPoint } from '@/lib/routes/types';
 import {
   addTimestamps,
   buildStraightTrack,
   buildTrackFromElevations,
   joinSegments,
 } from '@test/trackBuilders';
-
-import type { TrackPoint } from '@/lib/routes/types';
 
 import { reverseTrack, splitIntoSegments } from '../segments';
 

@@ -11,7 +11,7 @@ export const places: typeof french = {
     message: 'Search for a town, a summit, a col, a hut or a lake.',
   },
   empty: { title: 'No place found', message: 'Check the spelling, or try a nearby town.' },
-  offline: { title: 'Search needs a connection', message: 'You can still move the map by hand.' },
+  offline: { title: 'Search needs a connection', message: 'You can still move the map.' },
   kinds: {
     town: 'Town',
     village: 'Village',

@@ -10,7 +10,7 @@ export const planner: typeof french = {
   sourceUnavailable: 'It was deleted, or is no longer shared.',
   hint: {
     start: { title: 'Place your start', message: 'Tap the map or search for a place.' },
-    next: { title: 'Tap your next stop', message: 'A route needs at least 2 points.' },
+    next: { title: 'Add the next point', message: 'A route needs at least 2 points.' },
   },
   sport: {
     button: 'Sport: {{sport}}',
@@ -48,8 +48,8 @@ export const planner: typeof french = {
     network_error: 'Could not connect: this leg stays straight.',
     snap_no_way_nearby: 'No trail near one of the two points: this leg stays straight.',
     snap_no_connection: 'No trail joins these two points: this leg stays straight.',
-    snap_leg_too_long: 'This leg is too long to follow trails. Add a stop along it.',
-    unavailable: 'Trail routing is not responding: this leg stays straight.',
+    snap_leg_too_long: 'This leg is too long to follow trails. Add a point along it.',
+    unavailable: 'Trails cannot be followed right now: this leg stays straight.',
   },
   alpineWarning:
     'Alpine section (T4 or above) between points {{from}} and {{to}}: exposed terrain, experience needed.',
@@ -61,8 +61,8 @@ export const planner: typeof french = {
     done: 'Route saved',
   },
   draft: {
-    restored: 'Your draft was restored',
-    failed: 'The draft could not be kept. Free up some space on this device.',
+    restored: 'Draft restored',
+    failed: 'The draft could not be kept. Free up some space on your phone.',
     untitled: 'A route has not been saved yet.',
     named: 'Unsaved draft: {{name}}',
     resume: 'Resume',

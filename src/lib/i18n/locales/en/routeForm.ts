@@ -29,5 +29,5 @@ export const routeForm: typeof french = {
     tooShort:
       'This track is too short: with its start and finish hidden, others may see none of it.',
   },
-  saveFailed: 'Saving failed. Free up some space on this device, then try again.',
+  saveFailed: 'Saving failed. Free up some space on your phone, then try again.',
 };

@@ -14,7 +14,7 @@ export const places = {
   },
   offline: {
     title: 'La recherche nécessite une connexion',
-    message: 'Vous pouvez toujours déplacer la carte à la main.',
+    message: 'Vous pouvez toujours déplacer la carte.',
   },
   kinds: {
     town: 'Ville',

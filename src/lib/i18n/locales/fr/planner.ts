@@ -9,14 +9,14 @@ export const planner = {
   hint: {
     start: { title: 'Placez votre départ', message: 'Touchez la carte ou cherchez un lieu.' },
     next: {
-      title: 'Touchez la prochaine étape',
+      title: 'Ajoutez le point suivant',
       message: 'Un itinéraire compte au moins 2 points.',
     },
   },
   sport: {
     button: 'Sport : {{sport}}',
     title: 'Sport',
-    subtitle: 'Il règle la durée estimée et le choix des prochains chemins.',
+    subtitle: 'La durée estimée et les chemins empruntés en dépendent.',
     hike: 'Par les sentiers, au pas du marcheur.',
     trail: 'Par les sentiers, en courant.',
     bike: 'Routes et pistes, sans escaliers.',
@@ -45,14 +45,16 @@ export const planner = {
     clear: 'Tout effacer',
   },
   straightLeg: {
-    offline: 'Hors connexion : les nouveaux tronçons restent en ligne droite.',
+    offline: 'Hors ligne : les nouveaux tronçons restent en ligne droite.',
     network_error: 'Connexion impossible : ce tronçon reste en ligne droite.',
     snap_no_way_nearby:
       'Aucun sentier près d’un des deux points : ce tronçon reste en ligne droite.',
     snap_no_connection:
       'Aucun sentier ne relie ces deux points : ce tronçon reste en ligne droite.',
-    snap_leg_too_long: 'Ce tronçon est trop long pour suivre les sentiers. Ajoutez une étape.',
-    unavailable: 'Le calcul par les sentiers ne répond pas : ce tronçon reste en ligne droite.',
+    snap_leg_too_long:
+      'Ce tronçon est trop long pour suivre les sentiers. Ajoutez un point intermédiaire.',
+    unavailable:
+      'Impossible de suivre les sentiers pour l’instant : ce tronçon reste en ligne droite.',
   },
   alpineWarning:
     'Passage alpin (T4 ou plus) entre les points {{from}} et {{to}} : terrain exposé, expérience requise.',
@@ -64,8 +66,8 @@ export const planner = {
     done: 'Itinéraire enregistré',
   },
   draft: {
-    restored: 'Votre brouillon a été retrouvé',
-    failed: 'Le brouillon n’a pas pu être conservé. Libérez de l’espace sur l’appareil.',
+    restored: 'Brouillon retrouvé',
+    failed: 'Le brouillon n’a pas pu être conservé. Libérez de l’espace sur le téléphone.',
     untitled: 'Un itinéraire n’est pas encore enregistré.',
     named: 'Brouillon non enregistré : {{name}}',
     resume: 'Reprendre',

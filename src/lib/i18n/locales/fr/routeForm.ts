@@ -27,5 +27,5 @@ export const routeForm = {
     tooShort:
       'Ce tracé est trop court : une fois son départ et son arrivée masqués, les autres risquent de ne rien en voir.',
   },
-  saveFailed: 'L’enregistrement a échoué. Libérez de l’espace sur l’appareil, puis réessayez.',
+  saveFailed: 'L’enregistrement a échoué. Libérez de l’espace sur le téléphone, puis réessayez.',
 };
