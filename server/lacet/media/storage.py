@@ -1,59 +1,59 @@
-"""Media files, in one directory per owner, on any fsspec file system."""
+"""Media files, in one directory per owner."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 from uuid import UUID
 
-import fsspec
 import structlog
-from botocore.exceptions import BotoCoreError
-from fsspec.implementations.dirfs import DirFileSystem
+from botocore.exceptions import BotoCoreError, ClientError
 
+from lacet.app_cache import cache_per_app
 from lacet.errors import ErrorCode, ServiceError
+from lacet.media.file_stores import DirectoryFileStore, FileStore, S3FileStore
 from lacet.media.models import Media
+from lacet.media.settings import S3_URL_PREFIX
 from lacet.settings import get_settings
 
 logger = structlog.stdlib.get_logger(__name__)
 
 
 def read_file(media: Media) -> bytes:
-    with _open_file_system() as file_system:
-        content: bytes = file_system.cat_file(_build_path(media))
-        return content
+    with _report_outage():
+        return _get_file_store().read_file(_build_path(media))
 
 
 def write_file(media: Media, content: bytes) -> None:
-    with _open_file_system() as file_system:
-        file_system.makedirs(str(media.owner_id), exist_ok=True)
-        file_system.pipe_file(_build_path(media), content)
+    with _report_outage():
+        _get_file_store().write_file(_build_path(media), content)
 
 
 def delete_file(media: Media) -> None:
-    _delete_path(_build_path(media))
+    _get_file_store().delete_file(_build_path(media))
 
 
 def delete_user_files(user_id: UUID) -> None:
-    _delete_path(str(user_id))
-
-
-def _delete_path(path: str) -> None:
-    with _open_file_system() as file_system:
-        if file_system.exists(path):
-            file_system.rm(path, recursive=True)
+    _get_file_store().delete_directory(str(user_id))
 
 
 def _build_path(media: Media) -> str:
     return f"{media.owner_id}/{media.key}"
 
 
-@contextmanager
-def _open_file_system() -> Iterator[DirFileSystem]:
+@cache_per_app
+def _get_file_store() -> FileStore:
     settings = get_settings()
     url = settings.media_url or str(settings.data_directory / "media")
-    # Other processes write to the same storage, so a cached listing could be stale.
-    file_system, root_path = fsspec.url_to_fs(url, use_listings_cache=False)
+    if url.startswith(S3_URL_PREFIX):
+        bucket_name, _, key_prefix = url.removeprefix(S3_URL_PREFIX).partition("/")
+        return S3FileStore(bucket_name, key_prefix)
+    return DirectoryFileStore(Path(url))
+
+
+@contextmanager
+def _report_outage() -> Iterator[None]:
     try:
-        yield DirFileSystem(root_path, file_system)
-    except (OSError, BotoCoreError) as error:
-        logger.error("media_storage_unavailable", error_type=type(error).__name__)
+        yield
+    except (OSError, BotoCoreError, ClientError) as error:
+        logger.error("media_storage_unavailable", error=str(error))
         raise ServiceError(ErrorCode.SERVICE_UNAVAILABLE, "media storage is unavailable") from error

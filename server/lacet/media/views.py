@@ -7,6 +7,7 @@ from lacet.media.sanitizing import MAX_UPLOAD_SIZE_BYTES
 from lacet.media.schemas import MediaUpload, MediaUploadForm
 from lacet.media.service import store_upload
 from lacet.media.url_converters import register_identifier_converter
+from lacet.openapi import JsonObject
 from lacet.rate_limits import enforce_rate_limit
 from lacet.routes.access import Viewer
 from lacet.settings import get_settings
@@ -16,6 +17,9 @@ blueprint.record_once(register_identifier_converter)
 
 CACHE_LIFETIME_S = 86_400
 MULTIPART_OVERHEAD_BYTES = 10_000
+FILE_RESPONSES: dict[int | str, JsonObject] = {
+    200: {"description": "The file", "content": {JPEG_MEDIA_TYPE: {}, GPX_MEDIA_TYPE: {}}}
+}
 
 
 @blueprint.before_request
@@ -37,9 +41,7 @@ def upload_media(form: MediaUploadForm) -> MediaUpload:
 
 @blueprint.get("/media/<identifier:key>")
 @blueprint.auth_required(bearer_auth)
-@blueprint.doc(
-    responses={200: {"description": "File", "content": {JPEG_MEDIA_TYPE: {}, GPX_MEDIA_TYPE: {}}}}
-)
+@blueprint.doc(responses=FILE_RESPONSES)
 def get_media(key: str) -> Response:
     """Download one of the caller's uploads, or a photo that is shown with a public route."""
     response = send_media(key, Viewer(user_id=get_current_user().id))
