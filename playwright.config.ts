@@ -67,7 +67,11 @@ export default defineConfig({
     timezoneId: 'Europe/Paris',
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Phones do not hint fonts, and hinting changes the width of text.
+      args: ['--font-render-hinting=none'],
+    },
     screenshot: 'only-on-failure',
   },
   projects: [

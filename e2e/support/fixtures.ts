@@ -12,6 +12,7 @@ interface Fixtures {
   saveScreenshot: (name: string, page?: Page) => Promise<void>;
 }
 
+const MAX_FRAME_COUNT = 6;
 const SAFE_AREA_INSETS = { notched: { top: 47, bottom: 34 }, small: { top: 24, bottom: 0 } };
 
 /** Returns the list that collects the context's uncaught exceptions and console errors. */
@@ -30,8 +31,11 @@ async function prepareContext(context: BrowserContext): Promise<string[]> {
 
 /** Waits for images, then for two identical frames, so that no animation is caught halfway. */
 async function writeStableScreenshot(page: Page, path: string) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
-  const MAX_FRAME_COUNT = 6;
+  await page.waitForFunction(() => {
+    // A lazy image in a hidden screen would never complete.
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   let previousFrame = await page.screenshot();
   for (let frameIndex = 1; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
     const frame = await page.screenshot({ path });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Schema } from '@/lib/api/schema';
-import { computeTrackStats } from '@/lib/geo/trackStats';
 import { parseGpx } from '@/lib/gpx/parseGpx';
 import type { TrackPoint } from '@/lib/routes/types';
+import { buildWrite } from '@test/routeBuilders';
 
 import type { TestAccount } from './accounts';
 
@@ -24,27 +24,7 @@ export async function createRoute(
   overrides: Partial<Schema<'RouteWrite'>> = {},
 ): Promise<Schema<'Route'>> {
   const points = overrides.points ?? (await readDemoTrack());
-  const now = new Date().toISOString();
-  const route: Schema<'RouteWrite'> = {
-    name: 'Boucle des lacs',
-    description: '',
-    sport: 'hike',
-    kind: 'planned',
-    visibility: 'private',
-    isPrivacyTrimEnabled: false,
-    points,
-    waypoints: [],
-    ...computeTrackStats(points),
-    durationS: null,
-    sourceRouteId: null,
-    fileKey: null,
-    photoKeys: [],
-    createdAt: now,
-    updatedAt: now,
-    contentEditIds: [randomUUID()],
-    visibilityEditIds: [randomUUID()],
-    ...overrides,
-  };
+  const route = buildWrite({ name: 'Boucle des lacs', points, ...overrides });
   return (await account.http.put(`/routes/${randomUUID()}`, route)).data;
 }
 
@@ -59,5 +39,7 @@ export async function listRoutes(account: TestAccount): Promise<Schema<'Route'>[
 /** `photoName` is a file name in dev/demo-region/photos, without its extension. Returns its key. */
 export async function uploadDemoPhoto(account: TestAccount, photoName: string): Promise<string> {
   const bytes = await readFile(`dev/demo-region/photos/${photoName}.jpg`);
-  return (await account.http.postForm('/media', { file: new Blob([bytes]) })).data.key;
+  const formData = new FormData();
+  formData.append('file', new Blob([bytes]), 'photo.jpg');
+  return (await account.http.post('/media', formData)).data.key;
 }

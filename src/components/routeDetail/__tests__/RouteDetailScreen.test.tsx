@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schema } from '@/lib/api/schema';
 import { createTestContext } from '@test/createTestContext';
+import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { buildStraightTrack } from '@test/trackBuilders';
 
@@ -17,33 +18,29 @@ async function openRoute(overrides: Partial<Schema<'RouteWrite'>> = {}) {
   return { ...context, routeId: id };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function chooseVisibility(name: RegExp) {
-  await pressButton('Partager');
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressControl('Partager');
+  await pressControl(name, 'radio');
 }
 
 describe('Route Detail', () => {
   it('renames the route', async () => {
     await openRoute();
-    await pressButton('Plus d’options');
-    await pressButton('Modifier le nom et les détails');
+    await pressControl('Plus d’options');
+    await pressControl('Modifier le nom et les détails');
 
     fireEvent.changeText(await screen.findByLabelText('Nom'), 'Lac Vert');
-    await pressButton('Enregistrer');
+    await pressControl('Enregistrer');
 
     expect(await screen.findByRole('heading', { name: 'Lac Vert' })).toBeOnTheScreen();
   });
 
   it('deletes the route after a confirmation', async () => {
     const { routes, routeId } = await openRoute();
-    await pressButton('Plus d’options');
-    await pressButton('Supprimer le parcours');
+    await pressControl('Plus d’options');
+    await pressControl('Supprimer le parcours');
 
-    await pressButton('Supprimer');
+    await pressControl('Supprimer');
 
     await waitFor(() => expect(routes.getRoute(routeId)).toBeUndefined());
   });
@@ -67,7 +64,7 @@ describe('Route Detail', () => {
   it('exports a GPX file named after the route', async () => {
     const { platform } = await openRoute();
 
-    await pressButton('Exporter');
+    await pressControl('Exporter');
 
     await waitFor(() =>
       expect(platform.shareSheet.sharedFiles).toMatchObject([{ fileName: 'Lac-Noir.gpx' }]),
@@ -77,7 +74,7 @@ describe('Route Detail', () => {
   it('fills missing elevations on request', async () => {
     const { routes, routeId } = await openRoute({ points: buildStraightTrack({ climbM: null }) });
 
-    await pressButton(/Calculer/);
+    await pressControl(/Calculer/);
 
     await waitFor(() => expect(routes.getRoute(routeId)?.climbM).toEqual(expect.any(Number)));
   });
@@ -88,7 +85,7 @@ describe('share sheet', () => {
     const { fakeApi, platform, routeId } = await openRoute();
     await chooseVisibility(/Avec le lien/);
 
-    await pressButton('Envoyer le lien');
+    await pressControl('Envoyer le lien');
 
     const expectedUrl = `https://api.lacet.test/s/${fakeApi.server.getRoute(routeId)?.shareToken}`;
     await waitFor(() =>
@@ -102,7 +99,7 @@ describe('share sheet', () => {
 
     await chooseVisibility(/Avec le lien/);
 
-    expect(await screen.findByText(/le lien sera prêt/)).toBeOnTheScreen();
+    expect(await screen.findByText(/le lien prêt/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Envoyer le lien' })).toBeDisabled();
   });
 

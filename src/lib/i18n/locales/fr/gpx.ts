@@ -2,7 +2,7 @@ export const gpx = {
   title: 'Importer un fichier',
   defaultName: 'Parcours importé',
   kind: {
-    label: 'Ce tracé est horodaté. Est-ce l’une de vos sorties ?',
+    label: 'Ce fichier contient des horaires. Est-ce l’une de vos sorties ?',
     planned: 'Itinéraire à suivre',
     recorded: 'Ma sortie',
   },
@@ -14,7 +14,7 @@ export const gpx = {
     'Seule la première trace est importée. Le fichier en contient {{count}} autres.',
   invalidPoints_one: 'Un point sans coordonnées a été ignoré.',
   invalidPoints_other: '{{count}} points sans coordonnées ont été ignorés.',
-  simplified: 'Ce tracé très détaillé a été allégé à {{pointCount}} points, sans être raccourci.',
+  simplified: 'Ce tracé très détaillé a été ramené à {{pointCount}} points, sans être raccourci.',
   errors: {
     invalid: {
       title: 'Ce fichier GPX n’est pas valide',

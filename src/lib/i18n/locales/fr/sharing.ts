@@ -8,12 +8,12 @@ export const sharing = {
   message: '« {{name}} » sur Lacet : {{url}}',
   publishing: {
     online: 'Préparation du lien…',
-    offline: 'Pas de connexion. Ce choix s’appliquera, et le lien sera prêt, au retour du réseau.',
+    offline: 'Hors ligne. Le partage sera activé et le lien prêt au retour du réseau.',
   },
   revoking: {
     online: 'Désactivation du lien…',
-    offline: 'Pas de connexion. Le parcours reste partagé jusqu’au retour du réseau.',
+    offline: 'Hors ligne. Le parcours reste partagé jusqu’au retour du réseau.',
   },
   rejected:
-    'Ce choix n’est pas appliqué, car le parcours n’a pas pu être envoyé. Sa fiche vous dit pourquoi.',
+    'Ce parcours n’a pas pu être envoyé : ce choix reste en attente. Sa fiche vous dit pourquoi.',
 };
