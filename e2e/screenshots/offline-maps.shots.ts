@@ -53,7 +53,8 @@ test('areas', async ({ page, account, saveScreenshot }) => {
 
 test('estimate', async ({ page, account, saveScreenshot }) => {
   const route = await createRoute(account);
-  await openApp(page, account, `/download/${route.id}`);
+  await openApp(page, account, '/maps');
+  await openDownloadScreen(page, route.name);
   await waitForMapIdle(page);
   await saveScreenshot('offline-estimate');
 
@@ -67,7 +68,8 @@ test('estimate', async ({ page, account, saveScreenshot }) => {
 test('refusal', async ({ page, account, saveScreenshot }) => {
   const points = buildStraightTrack({ distanceM: 120_000, bearingDeg: 45 });
   const route = await createRoute(account, { name: 'Traversée des Alpes', points });
-  await openApp(page, account, `/download/${route.id}`);
+  await openApp(page, account, '/maps');
+  await openDownloadScreen(page, route.name);
   await waitForMapIdle(page);
   await saveScreenshot('offline-estimate-refused');
 });

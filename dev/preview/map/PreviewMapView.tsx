@@ -7,7 +7,14 @@ import type { MapViewProps } from '@/platform/map';
 import { createMapLibreMap, loadStyleAndImages, type MapContainer } from './createMapLibreMap';
 import { MapLibreContext } from './mapContext';
 
-const CONTAINER_STYLE = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
+const CONTAINER_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  isolation: 'isolate',
+  // Without a GPU, Chromium omits the top of a WebGL canvas whose bottom an opaque sheet covers.
+  // A blur, even of 0, turns that occlusion culling off.
+  filter: 'blur(0)',
+} as const;
 
 function setHandlerEnabled(handler: { enable(): void; disable(): void }, isEnabled: boolean) {
   if (isEnabled) handler.enable();
