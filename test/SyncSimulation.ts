@@ -58,6 +58,16 @@ export class SyncSimulation {
   >();
   private editCount = 0;
 
+  /** Starts with one route open in the planner of every device, which makes conflicts likely. */
+  async shareFirstRoute(): Promise<void> {
+    const defaults = { deviceIndex: 0, targetIndex: 0, writeCountBeforeKill: null };
+    await this.runOperation({ ...defaults, type: 'create' });
+    await this.syncAllDevices();
+    for (const deviceIndex of this.devices.keys()) {
+      await this.runOperation({ ...defaults, type: 'openPlanner', deviceIndex });
+    }
+  }
+
   async runOperation(operation: Operation): Promise<void> {
     const device = selectItem(this.devices, operation.deviceIndex);
     if (!device) return;

@@ -20,11 +20,16 @@ test('sync states', async ({ page, account, saveScreenshot }) => {
     });
   }
   const editedRoute = await createRoute(account);
-  await openApp(page, account, '/sync');
+  await openApp(page, account);
+  await expect(page.getByText('Conflit', { exact: true })).toBeVisible();
+  await saveScreenshot('sync-badges');
+  await page.getByRole('tab', { name: 'Profil' }).click();
+  await pressButton('Synchronisation');
   await expect(page.getByRole('heading', { name: 'À jour' })).toBeVisible();
   await saveScreenshot('sync');
 
   await pressButton('Retour');
+  await page.getByRole('tab', { name: 'Parcours' }).click();
   await setAirplaneMode(page, true);
   await renameRoute(page, editedRoute.name, LONG_ROUTE_NAME);
   await saveScreenshot('sync-banner-offline');
@@ -35,7 +40,7 @@ test('sync states', async ({ page, account, saveScreenshot }) => {
     request.continue({ postData: '{}' }),
   );
   await setAirplaneMode(page, false);
-  await expect(page.getByRole('heading', { name: 'Envoi refusé' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Envoi impossible' })).toBeVisible();
   await saveScreenshot('sync-rejected');
   await pressButton(LONG_ROUTE_NAME);
   await waitForMapIdle(page);
@@ -61,7 +66,8 @@ test('first sync', async ({ page, account, saveScreenshot }) => {
 
 test('photos', async ({ page, account, saveScreenshot }) => {
   const route = await createRoute(account);
-  await openApp(page, account, `/routes/${route.id}`);
+  await openApp(page, account);
+  await getRouteCard(page, route.name).click();
   await expect(page.getByRole('heading', { name: route.name })).toBeVisible();
   await page.getByLabel('Agrandir ou réduire le panneau').click();
 

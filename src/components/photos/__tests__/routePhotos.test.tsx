@@ -116,6 +116,6 @@ describe('AddPhotosButton', () => {
   it('is disabled at ten photos', async () => {
     await renderRouteWithPhotos(10);
 
-    expect(screen.getByRole('button', { name: /Maximum de photos atteint/ })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /Limite de photos atteinte/ })).toBeDisabled();
   });
 });

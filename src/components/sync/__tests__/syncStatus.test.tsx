@@ -47,7 +47,7 @@ describe('SyncBanner', () => {
     await renderApp({ context });
 
     expect(
-      await screen.findByText('Serveur injoignable · Des parcours peuvent manquer'),
+      await screen.findByText('Connexion impossible · Des parcours peuvent manquer'),
     ).toBeOnTheScreen();
   });
 
@@ -88,7 +88,7 @@ describe('sync screen', () => {
   it('retries a rejected route', async () => {
     const { context } = await createRejectedRoute();
     await renderApp({ url: '/sync', context });
-    await screen.findByRole('heading', { name: 'Envoi refusé' });
+    await screen.findByRole('heading', { name: 'Envoi impossible' });
 
     await pressControl('Synchroniser maintenant');
 

@@ -13,7 +13,10 @@ const SEED = Number(process.env.SYNC_PROPERTY_SEED ?? 1);
 const TIMEOUT_PER_RUN_MS = 1_000;
 
 const operationArbitrary = fc.record<Operation>({
-  type: fc.constantFrom(...OPERATION_TYPES),
+  type: fc.oneof(
+    { arbitrary: fc.constantFrom(...OPERATION_TYPES), weight: 3 },
+    fc.constant('sync'),
+  ),
   deviceIndex: fc.nat(2),
   targetIndex: fc.nat(11),
   writeCountBeforeKill: fc.oneof({ arbitrary: fc.constant(null), weight: 3 }, fc.nat(10)),
@@ -44,13 +47,7 @@ it(
 
     const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
       const simulation = new SyncSimulation();
-      await simulation.runOperation({
-        type: 'create',
-        deviceIndex: 0,
-        targetIndex: 0,
-        writeCountBeforeKill: null,
-      });
-      await simulation.syncAllDevices();
+      await simulation.shareFirstRoute();
 
       for (const operation of operations) await simulation.runOperation(operation);
       await simulation.syncAllDevices();

@@ -10,24 +10,23 @@ export const sync: typeof french = {
         'Your routes are still available. Your changes will be sent when the network is back.',
     },
     serverFailure: {
-      title: 'Server unreachable',
+      title: 'Cannot connect',
       message: 'Your changes are safe on this device. Lacet retries automatically.',
     },
     storageFailure: {
-      title: 'Storage unavailable',
+      title: 'Not enough space',
       message: 'Lacet can no longer save on this device. Free up some space, then try again.',
     },
     firstSync: {
       title: 'Fetching…',
-      message:
-        'Your routes are on their way to this device. You can already open those that are here.',
+      message: 'Your routes are on their way to this device. You can already open the first ones.',
     },
     uploading: {
       title: 'Sending…',
       message: 'Your changes will be on your other devices in a moment.',
     },
     rejected: {
-      title: 'Upload refused',
+      title: 'Could not send',
       message: 'Some changes exist only on this device. Correct them, or try again.',
     },
     upToDate: {
@@ -58,7 +57,7 @@ export const sync: typeof french = {
   },
   rejections: {
     default:
-      'The server refused this route. Check its name and its line: every edit sends it again.',
+      'This route could not be sent. Check its name and its line: every edit sends it again.',
     media_invalid: 'One of its photos is unreadable. Remove it to send the route again.',
     media_not_owned: 'One of its photos is missing. Remove it to send the route again.',
     media_quota_exceeded:
@@ -70,7 +69,7 @@ export const sync: typeof french = {
   syncedRouteCount: 'Synced routes',
   ratio: '{{part}} of {{total}}',
   sections: {
-    local: 'Refused by the server',
+    local: 'To correct',
     pending: 'Waiting to be sent',
     conflict: 'Conflicts to review',
   },

@@ -1,7 +1,7 @@
 export const photos = {
   add: 'Ajouter des photos',
   adding: 'Ajout des photos…',
-  limitReached: 'Maximum de photos atteint',
+  limitReached: 'Limite de photos atteinte',
   fromLibrary: 'Choisir dans la galerie',
   fromCamera: 'Prendre une photo',
   cameraDenied: 'Lacet n’a pas accès à l’appareil photo.',
@@ -14,6 +14,6 @@ export const photos = {
   next: 'Photo suivante',
   remove: 'Retirer la photo',
   removeTitle: 'Retirer cette photo ?',
-  removeMessage: 'Elle n’apparaîtra plus sur ce parcours, sur aucun de vos appareils.',
+  removeMessage: 'Elle disparaîtra de ce parcours sur tous vos appareils.',
   removeConfirm: 'Retirer',
 };

@@ -13,25 +13,25 @@ export const sync = {
         'Vos parcours restent disponibles. Vos modifications partiront dès le retour du réseau.',
     },
     serverFailure: {
-      title: 'Serveur injoignable',
+      title: 'Connexion impossible',
       message:
         'Vos modifications sont en sécurité sur cet appareil. Lacet réessaie automatiquement.',
     },
     storageFailure: {
-      title: 'Stockage indisponible',
+      title: 'Espace insuffisant',
       message:
         'Lacet n’arrive plus à enregistrer sur cet appareil. Libérez de l’espace, puis réessayez.',
     },
     firstSync: {
       title: 'Récupération…',
-      message: 'Vos parcours arrivent sur cet appareil. Vous pouvez déjà ouvrir ceux qui sont là.',
+      message: 'Vos parcours arrivent sur cet appareil. Vous pouvez déjà ouvrir les premiers.',
     },
     uploading: {
       title: 'Envoi en cours…',
       message: 'Vos modifications seront sur vos autres appareils dans un instant.',
     },
     rejected: {
-      title: 'Envoi refusé',
+      title: 'Envoi impossible',
       message:
         'Certaines modifications n’existent que sur cet appareil. Corrigez-les, ou réessayez.',
     },
@@ -63,7 +63,7 @@ export const sync = {
   },
   rejections: {
     default:
-      'Le serveur a refusé ce parcours. Vérifiez son nom et son tracé : chaque modification relance l’envoi.',
+      'Ce parcours n’a pas pu être envoyé. Vérifiez son nom et son tracé : chaque modification relance l’envoi.',
     media_invalid: 'Une de ses photos est illisible. Retirez-la pour relancer l’envoi.',
     media_not_owned: 'Une de ses photos est introuvable. Retirez-la pour relancer l’envoi.',
     media_quota_exceeded:
@@ -75,7 +75,7 @@ export const sync = {
   syncedRouteCount: 'Parcours synchronisés',
   ratio: '{{part}} sur {{total}}',
   sections: {
-    local: 'Refusé par le serveur',
+    local: 'À corriger',
     pending: 'En attente d’envoi',
     conflict: 'Conflits à vérifier',
   },
