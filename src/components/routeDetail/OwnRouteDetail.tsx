@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AddPhotosButton } from '@/components/photos/AddPhotosButton';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { SplitsTable } from '@/components/summary/SplitsTable';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import type { RecordedPoint } from '@/lib/recording/sampling';
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 import type { TrackPoint } from '@/lib/routes/types';
 import { useUserServices } from '@/lib/services/context';
@@ -15,6 +17,8 @@ import { RouteActions } from './RouteActions';
 import { RouteBadges } from './RouteBadges';
 import { RouteDetailLayout } from './RouteDetailLayout';
 import { RouteMenu } from './RouteMenu';
+
+const isRecordedPoint = (point: TrackPoint): point is RecordedPoint => point.t !== undefined;
 
 export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: TrackPoint[] }) {
   const router = useRouter();
@@ -56,6 +60,7 @@ export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: 
         photoCount={route.photoKeys.length}
         onAdd={(photoKeys) => routes.addPhotos(route.id, photoKeys)}
       />
+      {points.every(isRecordedPoint) && <SplitsTable points={points} sport={route.sport} />}
     </RouteDetailLayout>
   );
 }
