@@ -1,5 +1,10 @@
 """Read by gunicorn at start. Set the address with `--bind` and the processes with `--workers`."""
 
+from gunicorn.http.message import Request
+
+# Just above the largest body that any endpoint accepts.
+MAX_DRAINED_BODY_BYTES = 11 * 1024 * 1024
+
 # An event stream stays open, and would occupy a whole synchronous worker.
 worker_class = "gevent"
 worker_connections = 2000
@@ -9,3 +14,11 @@ keepalive = 75
 graceful_timeout = 10
 # Its default path is shared by every instance that the same user runs.
 control_socket_disable = True
+
+
+def pre_request(_worker: object, request: Request) -> None:
+    """To reuse a connection gunicorn drains a refused body, which blocks the worker for seconds."""
+    headers = dict(request.headers)
+    is_chunked = "TRANSFER-ENCODING" in headers
+    if is_chunked or int(headers.get("CONTENT-LENGTH", 0)) > MAX_DRAINED_BODY_BYTES:
+        request.force_close()

@@ -7,6 +7,7 @@ from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
+from http.client import HTTPConnection
 from os import environ
 from pathlib import Path
 
@@ -66,6 +67,15 @@ def test_concurrent_requests_succeed(server: Server) -> None:
         responses = executor.map(server.client.get, ["/health"] * 100)
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_100_mb_body_is_refused_before_it_is_sent(server: Server) -> None:
+    connection = HTTPConnection(LOOPBACK_HOST, server.client.base_url.port, timeout=TIMEOUT_S)
+
+    connection.request("POST", "/auth/email-codes", headers={"Content-Length": "100000000"})
+
+    with connection.getresponse() as response:
+        assert (response.status, response.headers["Connection"]) == (413, "close")
 
 
 def test_invalid_request_is_logged_without_client_address(server: Server) -> None:
