@@ -6,7 +6,6 @@ from flask import url_for
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from lacet.accounts.models import User
 from lacet.community.schemas import Author, PublicRoute
 from lacet.database import db
 from lacet.errors import ErrorCode, ServiceError
@@ -47,14 +46,14 @@ def get_public_route(viewer: Viewer, route_id: UUID | None = None) -> PublicRout
         descent_m=track.stats.descent_m,
         bbox=track.bbox,
         photo_paths=[_build_photo_path(key, viewer) for key in route.photo_keys],
-        author=build_author(route.owner, viewer),
+        author=build_author(route.owner.display_name, route.owner.photo_key, viewer),
         is_own=route.owner_id == viewer.user_id,
     )
 
 
-def build_author(user: User, viewer: Viewer) -> Author:
-    photo_path = _build_photo_path(user.photo_key, viewer) if user.photo_key else None
-    return Author(display_name=user.display_name, photo_path=photo_path)
+def build_author(display_name: str | None, photo_key: str | None, viewer: Viewer) -> Author:
+    photo_path = _build_photo_path(photo_key, viewer) if photo_key else None
+    return Author(display_name=display_name, photo_path=photo_path)
 
 
 def _build_photo_path(key: str, viewer: Viewer) -> str:

@@ -2,9 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    RowMapping,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    literal,
+    select,
+    text,
+    true,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import joinedload, load_only
 
 from lacet.accounts.models import User
 from lacet.community.models import CommunityListing
@@ -20,7 +31,7 @@ from lacet.routes.models import StoredRoute
 PAGE_SIZE = 50
 SEARCH_RADIUS_M = 25_000
 # A small circle that fills the page saves ranking every route of a busy area.
-WIDENING_RADII_M = (500, 1_500, 4_000, 10_000, SEARCH_RADIUS_M)
+WIDENING_RADII_M = (1_000, 4_000, 10_000, SEARCH_RADIUS_M)
 # Sorts after every geohash character, so `prefix + RANGE_END` bounds the prefix's range.
 RANGE_END = "~"
 
@@ -28,18 +39,25 @@ RANGE_END = "~"
 def search_routes(query: CommunityQuery, viewer: Viewer) -> CommunityPage:
     distances_m = _find_nearest_listings(query)
     route_ids = list(distances_m)[:PAGE_SIZE]
+    # Plain rows: building 150 ORM objects takes longer than the search itself.
     rows = db.session.execute(
-        select(CommunityListing, StoredRoute)
-        .join(StoredRoute)
-        .where(CommunityListing.route_id.in_(route_ids), build_visibility_condition(viewer))
-        .options(
-            load_only(StoredRoute.name, StoredRoute.kind, StoredRoute.owner_id),
-            joinedload(StoredRoute.owner).load_only(User.display_name, User.photo_key),
+        select(
+            CommunityListing.__table__,
+            StoredRoute.id,
+            StoredRoute.name,
+            StoredRoute.kind,
+            StoredRoute.owner_id,
+            User.display_name,
+            User.photo_key,
         )
-    )
-    routes = [
-        _build_summary(listing, route, distances_m[route.id], viewer) for listing, route in rows
-    ]
+        .join_from(CommunityListing, StoredRoute)
+        .join(User)
+        .where(
+            CommunityListing.route_id == any_(literal(route_ids, ARRAY(Uuid))),
+            build_visibility_condition(viewer),
+        )
+    ).mappings()
+    routes = [_build_summary(row, distances_m[row["id"]], viewer) for row in rows]
     routes.sort(key=lambda route: (route.distance_from_search_m, route.id))
     return CommunityPage(routes=routes, has_more=len(distances_m) > PAGE_SIZE)
 
@@ -75,6 +93,8 @@ def _find_nearest_listings(query: CommunityQuery) -> dict[UUID, float]:
         .offset((query.page - 1) * PAGE_SIZE)
         .limit(PAGE_SIZE + 1)
     )
+    # The planner overestimates the ranges, and JIT compilation would cost ten times the scan.
+    db.session.execute(text("SET LOCAL jit = off"))
     for radius_m in WIDENING_RADII_M:
         parameters = {"prefixes": list_covering_prefixes(center, radius_m), "radius_m": radius_m}
         rows = db.session.execute(statement, parameters).all()
@@ -99,20 +119,12 @@ def _build_filters(query: CommunityQuery) -> list[ColumnElement[bool]]:
 
 
 def _build_summary(
-    listing: CommunityListing, route: StoredRoute, distance_from_search_m: float, viewer: Viewer
+    row: RowMapping, distance_from_search_m: float, viewer: Viewer
 ) -> CommunityRouteSummary:
     return CommunityRouteSummary(
-        id=route.id,
-        name=route.name,
-        sport=listing.sport,
-        kind=route.kind,
-        distance_m=listing.distance_m,
-        climb_m=listing.climb_m,
-        descent_m=listing.descent_m,
-        start=Coordinate(lat=listing.start_lat, lon=listing.start_lon),
-        bbox=listing.bbox,
-        preview_polyline=listing.preview_polyline,
+        **row,
+        start=Coordinate(lat=row["start_lat"], lon=row["start_lon"]),
         distance_from_search_m=distance_from_search_m,
-        author=build_author(route.owner, viewer),
-        is_own=route.owner_id == viewer.user_id,
+        author=build_author(row["display_name"], row["photo_key"], viewer),
+        is_own=row["owner_id"] == viewer.user_id,
     )
