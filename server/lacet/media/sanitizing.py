@@ -1,10 +1,11 @@
 """Identifies an upload by its content, never by its name or declared type."""
 
+import struct
 from io import BytesIO
 from typing import NamedTuple
 
 from defusedxml.ElementTree import ParseError, iterparse
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from lacet.errors import ErrorCode, ServiceError
 from lacet.media.models import MediaKind
@@ -15,6 +16,15 @@ MAX_PHOTO_PIXEL_COUNT = 50_000_000
 MAX_PHOTO_SIDE_PX = 2048
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
+# Pillow has no common exception type for damaged files.
+PHOTO_DECODING_ERRORS = (
+    Image.DecompressionBombError,
+    LookupError,
+    OSError,
+    SyntaxError,
+    ValueError,
+    struct.error,
+)
 
 
 class SanitizedUpload(NamedTuple):
@@ -30,7 +40,7 @@ def sanitize_upload(content: bytes) -> SanitizedUpload:
     except UnidentifiedImageError:
         _validate_gpx(content)
         return SanitizedUpload(MediaKind.GPX, content)
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except PHOTO_DECODING_ERRORS as error:
         raise ServiceError(ErrorCode.MEDIA_INVALID, f"photo cannot be decoded: {error}") from error
 
 
@@ -47,12 +57,14 @@ def _reencode_photo(content: bytes) -> bytes:
             message = f"photo must have at most {MAX_PHOTO_PIXEL_COUNT} pixels, got {pixel_count}"
             raise ServiceError(ErrorCode.MEDIA_INVALID, message)
         image.thumbnail((MAX_PHOTO_SIDE_PX, MAX_PHOTO_SIDE_PX))
-        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    # Only pixels are pasted: `save` would copy some metadata, such as comments, from the original.
-    photo = Image.new("RGB", upright_image.size, "white")
-    photo.paste(upright_image, mask=upright_image)
+        pixels = image.convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    # A new image has no comment for `save` to copy, nor damaged EXIF tag to fail on.
+    photo = Image.new("RGB", pixels.size, "white")
+    photo.paste(pixels, mask=pixels)
+    photo.getexif()[ExifTags.Base.Orientation] = orientation
     buffer = BytesIO()
-    photo.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    ImageOps.exif_transpose(photo).save(buffer, "JPEG", quality=JPEG_QUALITY)
     return buffer.getvalue()
 
 

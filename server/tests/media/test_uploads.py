@@ -1,10 +1,12 @@
 from io import BytesIO
+from itertools import product
 
 import pytest
 from PIL import ExifTags, Image
 
 from lacet.accounts.models import User
-from lacet.media.sanitizing import MAX_GPX_SIZE_BYTES, MAX_UPLOAD_SIZE_BYTES
+from lacet.errors import ServiceError
+from lacet.media.sanitizing import MAX_GPX_SIZE_BYTES, MAX_UPLOAD_SIZE_BYTES, sanitize_upload
 from tests.apps import AppFactory
 from tests.media.builders import (
     GPX_CONTENT,
@@ -68,6 +70,23 @@ def test_photo_metadata_is_removed(device: SimulatedDevice) -> None:
     stored_content = device.get(f"/media/{upload_file(device, content)}").data
 
     assert (content.count(b"personal"), stored_content.count(b"personal")) == (3, 0)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+def test_photo_with_damaged_exif_is_accepted_or_rejected_as_invalid() -> None:
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    exif_bytes = exif.tobytes()
+    outcomes: set[str] = set()
+
+    for index, byte in product(range(len(exif_bytes)), (b"\x00", b"\x02", b"\xff")):
+        damaged_exif = exif_bytes[:index] + byte + exif_bytes[index + 1 :]
+        try:
+            outcomes.add(sanitize_upload(build_photo(exif=damaged_exif)).kind)
+        except ServiceError as error:
+            outcomes.add(error.code)
+
+    assert outcomes <= {"photo", "media_invalid"}
 
 
 def test_gpx_is_recognised_by_content_and_served_as_an_attachment(device: SimulatedDevice) -> None:
