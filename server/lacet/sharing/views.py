@@ -8,6 +8,7 @@ from werkzeug.utils import secure_filename
 
 from lacet.accounts.authentication import find_current_user
 from lacet.adapters import get_adapters
+from lacet.client_address import get_client_network
 from lacet.community.public_routes import RouteNotAvailableError, get_public_route
 from lacet.community.schemas import PublicRoute
 from lacet.database import db
@@ -35,7 +36,7 @@ blueprint.record_once(register_identifier_converter)
 blueprint.add_app_template_filter(format_distance, "distance")
 blueprint.add_app_template_filter(format_elevation, "elevation")
 
-PICTURE_SIZES = {"map": PictureSize(1080, 1080), "preview": PictureSize(1600, 840)}
+PICTURE_SIZES = {"map": PictureSize(1080, 1080), "preview": PictureSize(1200, 630)}
 FONT_CACHE_LIFETIME_S = 30 * 86_400
 # A revoked link must stop working at once, and its token must reach no other site.
 SHARE_LINK_HEADERS = {
@@ -86,7 +87,7 @@ def get_share_page(token: str) -> Response:
 @blueprint.doc(hide=True)
 def get_share_picture(token: str, name: str) -> Response:
     rate_limit = get_settings().share_picture_rate_limit
-    enforce_rate_limit("share-picture", request.remote_addr, rate_limit, fail_open=True)
+    enforce_rate_limit("share-picture", get_client_network(), rate_limit, fail_open=True)
     route = get_public_route(Viewer(share_token=token))
     # Returns the connection to the pool before awaiting the tile source.
     db.session.commit()

@@ -25,6 +25,10 @@
   text-transform: uppercase;
 }
 
+.long-name {
+  font-size: 1.875rem;
+}
+
 .author {
   display: flex;
   align-items: center;
@@ -158,6 +162,7 @@ a:active {
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: 8px;
+  padding: 16px 16px 0;
 }
 
 /* With an odd number of photos, the first spans both columns so that the last row is full. */
@@ -169,7 +174,7 @@ a:active {
   display: block;
   width: 100%;
   aspect-ratio: 3 / 2;
-  border-radius: 12px;
+  border-radius: 18px;
   background: var(--surface-muted);
   object-fit: cover;
 }
@@ -196,6 +201,8 @@ a:active {
   }
 
   .details {
+    align-content: start;
+    align-self: stretch;
     margin-top: 0;
     padding: 32px;
   }
@@ -206,5 +213,16 @@ a:active {
 
   .profile > svg {
     height: 136px;
+  }
+
+  .photos {
+    grid-column: span 2;
+    grid-template-columns: repeat(3, 1fr);
+    gap: 24px;
+    padding: 0;
+  }
+
+  .photos a:first-child:nth-last-child(odd) {
+    grid-column: auto;
   }
 }

@@ -15,6 +15,7 @@
 
 .unavailable p {
   color: var(--text-secondary);
+  text-wrap: balance;
 }
 
 .contour {

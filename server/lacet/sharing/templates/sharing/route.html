@@ -42,7 +42,7 @@
     <article class="details">
       <header>
         <p class="overline">{{ sport_label }} · {{ kind_label }}</p>
-        <h1>{{ route.name }}</h1>
+        <h1{% if route.name | length > 40 %} class="long-name"{% endif %}>{{ route.name }}</h1>
         <p class="author">
           {% if route.author.photo_path %}
             <img class="avatar" src="{{ route.author.photo_path }}" alt="" />
@@ -74,16 +74,16 @@
       </nav>
 
       {% if route.description %}<p class="description">{{ route.description }}</p>{% endif %}
-
-      {% if route.photo_paths %}
-        <section class="photos" aria-label="Photos">
-          {% for photo_path in route.photo_paths %}
-            <a href="{{ photo_path }}">
-              <img src="{{ photo_path }}" alt="Photo {{ loop.index }} sur {{ loop.length }}" loading="lazy" />
-            </a>
-          {% endfor %}
-        </section>
-      {% endif %}
     </article>
+
+    {% if route.photo_paths %}
+      <section class="photos" aria-label="Photos">
+        {% for photo_path in route.photo_paths %}
+          <a href="{{ photo_path }}">
+            <img src="{{ photo_path }}" alt="Photo {{ loop.index }} sur {{ loop.length }}" loading="lazy" />
+          </a>
+        {% endfor %}
+      </section>
+    {% endif %}
   </main>
 {% endblock %}
