@@ -31,7 +31,7 @@ class PooledPublisher(ServerSentEventsBlueprint):
 
 
 # Never register this blueprint: its view lets any caller subscribe to any channel.
-publisher = PooledPublisher("sse", __name__)
+publisher: ServerSentEventsBlueprint = PooledPublisher("sse", __name__)
 
 
 def publish_routes_changed(user_id: UUID) -> None:

@@ -7,7 +7,7 @@ from flask import Response, jsonify, request
 from lacet.accounts.authentication import bearer_auth, get_current_session_id, get_current_user
 from lacet.enums import Language
 from lacet.errors import ErrorCode
-from lacet.openapi import describe_json_response
+from lacet.openapi import JsonObject, describe_json_response
 from lacet.routes.changes import list_changes
 from lacet.routes.events import open_event_stream
 from lacet.routes.schemas import (
@@ -23,7 +23,12 @@ from lacet.routes.service import RouteChange, save_route
 
 blueprint = APIBlueprint("routes", __name__)
 
-CONFLICT_RESPONSE = describe_json_response(RouteConflict, "A conflict was resolved and committed")
+CONFLICT_RESPONSES: dict[int | str, JsonObject] = {
+    409: describe_json_response(RouteConflict, "A conflict was resolved and committed")
+}
+STREAM_RESPONSES: dict[int | str, JsonObject] = {
+    200: {"description": "Server-sent events", "content": {"text/event-stream": {}}}
+}
 
 
 @blueprint.get("/routes")
@@ -41,7 +46,7 @@ def get_route_changes(query: RouteChangesQuery) -> Response:
 @blueprint.auth_required(bearer_auth)
 @blueprint.input(RouteWrite, arg_name="write")
 @blueprint.output(Route)
-@blueprint.doc(responses={409: CONFLICT_RESPONSE})
+@blueprint.doc(responses=CONFLICT_RESPONSES)
 def put_route(route_id: UUID, write: RouteWrite) -> Response:
     """Create or update a route."""
     return _save_change(route_id, write)
@@ -51,7 +56,7 @@ def put_route(route_id: UUID, write: RouteWrite) -> Response:
 @blueprint.auth_required(bearer_auth)
 @blueprint.input(RouteDeletion, arg_name="deletion")
 @blueprint.output(Route)
-@blueprint.doc(responses={409: CONFLICT_RESPONSE})
+@blueprint.doc(responses=CONFLICT_RESPONSES)
 def delete_route(route_id: UUID, deletion: RouteDeletion) -> Response:
     """Turn a route into a tombstone."""
     return _save_change(route_id, deletion)
@@ -59,7 +64,7 @@ def delete_route(route_id: UUID, deletion: RouteDeletion) -> Response:
 
 @blueprint.get("/routes/stream")
 @blueprint.auth_required(bearer_auth)
-@blueprint.doc(responses={200: {"description": "Events", "content": {"text/event-stream": {}}}})
+@blueprint.doc(responses=STREAM_RESPONSES)
 def stream_route_events() -> Response:
     """Send a `routes-changed` event whenever the caller should pull."""
     return open_event_stream(get_current_user().id, get_current_session_id())
