@@ -54,6 +54,16 @@ test('syncs units chosen offline to a second device', async ({ page, secondPage,
   await expect(secondPage.getByText('Miles, pieds')).toBeVisible();
 });
 
+test('closes a sheet on a tap outside it', async ({ page, account }) => {
+  await openApp(page, account, '/profile');
+  await page.getByRole('button', { name: 'Langue' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(195, 100);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('saves a display name and a photo', async ({ page, account }) => {
   await openApp(page, account, '/profile');
   await page.getByRole('button', { name: 'Modifier mon profil' }).click();

@@ -1,3 +1,5 @@
+import { STORAGE_FORMAT_VERSION } from '@/lib/storage/formatVersion';
+
 import { createEmailAddress, readEmailCode } from '../support/accounts';
 import { openApp, setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -32,6 +34,19 @@ test('sign-in', async ({ page, saveScreenshot }) => {
   await saveScreenshot('sign-in-code-rejected');
 });
 
+// Uses its own page, because the `page` fixture fails a test that logs an error.
+test('crash', async ({ browser, saveScreenshot }) => {
+  const page = await browser.newPage();
+  await page.addInitScript(
+    (key) => localStorage.setItem(key, 'invalid JSON'),
+    `${STORAGE_FORMAT_VERSION}/device/user`,
+  );
+  await page.goto('/');
+  await expect(page.getByText('Lacet a trébuché')).toBeVisible();
+  await saveScreenshot('crash', page);
+  await page.close();
+});
+
 test('profile', async ({ page, account, saveScreenshot }) => {
   const pressButton = (name: string) => page.getByRole('button', { name }).click();
   await account.http.patch('/account', { displayName: 'Camille' });
@@ -57,6 +72,12 @@ test('profile', async ({ page, account, saveScreenshot }) => {
   await saveScreenshot('profile-deletion');
   await setAirplaneMode(page, true);
   await saveScreenshot('profile-deletion-offline');
+
+  await setAirplaneMode(page, false);
+  await pressButton('Supprimer mon compte');
+  await pressButton('Supprimer définitivement');
+  await expect(page.getByText('Votre compte a été supprimé.')).toBeVisible();
+  await saveScreenshot('sign-in-account-deleted');
 });
 
 test('profile with a photo and a long name', async ({ page, account, saveScreenshot }) => {

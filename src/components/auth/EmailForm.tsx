@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
@@ -19,6 +20,8 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
   const requestError = codeRequest.error ? getErrorMessage(codeRequest.error) : undefined;
 
   const submitForm = handleSubmit(({ email }) => {
+    // A screen that mounts under an open keyboard gets no event telling it to avoid it.
+    Keyboard.dismiss();
     if (!codeRequest.isPending) codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
   });
 

@@ -13,6 +13,8 @@ import logoImage from '../../../assets/splash-icon.png';
 
 /** Deepens the picture's sky so that the white text on it has an AA contrast. */
 const SKY_COLORS = ['#255A9E', '#3F73B0', '#3F73B000'] as const;
+/** Keeps the skyline in view when a short screen crops the picture. */
+const HERO_POSITION = { top: '20%', left: '50%' };
 const LOGO_SIZE = 40;
 
 export function SignInHero() {
@@ -24,7 +26,7 @@ export function SignInHero() {
       <Image
         aria-hidden
         source={heroImage}
-        contentPosition="bottom"
+        contentPosition={HERO_POSITION}
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient

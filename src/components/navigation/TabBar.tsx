@@ -18,7 +18,6 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const activeName = state.routes[state.index]?.name;
 
   function selectTab(name: string) {
@@ -33,32 +32,43 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
     >
-      {TABS.map(({ name, icon }) => {
-        const isActive = name === activeName;
-        const color = isActive ? 'accentText' : 'textSecondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isActive}
-            onPress={() => selectTab(name)}
-            style={styles.tab}
-          >
-            <Icon name={isActive ? icon : `${icon}-outline`} size={23} color={color} />
-            <Text
-              variant="labelSmall"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
-            >
-              {t(`tabs.${name}`)}
-            </Text>
-            <View style={[styles.mark, isActive && styles.activeMark]} />
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <Tab
+          key={tab.name}
+          tab={tab}
+          isActive={tab.name === activeName}
+          onPress={() => selectTab(tab.name)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabProps {
+  tab: (typeof TABS)[number];
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function Tab({ tab: { name, icon }, isActive, onPress }: TabProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const color = isActive ? 'accentText' : 'textSecondary';
+
+  return (
+    <Touchable role="tab" aria-selected={isActive} onPress={onPress} style={styles.tab}>
+      <Icon name={isActive ? icon : `${icon}-outline`} size={23} color={color} />
+      <Text
+        variant="labelSmall"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+      <View style={[styles.mark, isActive && styles.activeMark]} />
+    </Touchable>
   );
 }
 

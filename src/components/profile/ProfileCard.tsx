@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { User } from '@/lib/auth/session';
 import { useImageSource } from '@/lib/media/useImageSource';
 import { spacing } from '@/lib/theme/tokens';
@@ -17,12 +18,13 @@ export function ProfileCard({ user }: { user: User }) {
   const { t } = useTranslation('profile');
   const photoSource = useImageSource(user.photoKey);
   const [isEditing, setIsEditing] = useState(false);
+  const startEditing = () => setIsEditing(true);
 
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
         <Avatar displayName={user.displayName} source={photoSource} size={64} />
-        <View style={styles.texts}>
+        <Touchable onPress={startEditing} style={styles.texts}>
           {user.displayName === null ? (
             <Text variant="heading" color="textCaption">
               {t('unnamed')}
@@ -42,12 +44,8 @@ export function ProfileCard({ user }: { user: User }) {
               {user.email}
             </Text>
           )}
-        </View>
-        <IconButton
-          label={t('form.editTitle')}
-          icon="create-outline"
-          onPress={() => setIsEditing(true)}
-        />
+        </Touchable>
+        <IconButton label={t('form.editTitle')} icon="create-outline" onPress={startEditing} />
       </View>
       <ActivityTotals />
       {isEditing && (
@@ -60,5 +58,5 @@ export function ProfileCard({ user }: { user: User }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 });

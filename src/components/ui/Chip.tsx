@@ -16,6 +16,8 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   isSelected?: boolean;
+  /** Reduces the padding, for a chip that its parent stretches to share a row. */
+  isStretched?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   'aria-label'?: string;
 }
@@ -26,6 +28,7 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected = false,
+  isStretched = false,
   role = 'button',
   ...touchableProps
 }: ChipProps) {
@@ -40,7 +43,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isSelected && styles.selected, isStretched && styles.stretched]}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text variant="label" color={color} numberOfLines={1}>
           {label}
@@ -87,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  stretched: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   row: { flexGrow: 0, flexShrink: 0, marginVertical: -TOUCH_PADDING },
   rowContent: { gap: spacing.sm },

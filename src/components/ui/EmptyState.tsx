@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '@/lib/theme/tokens';
 
 import { ContourIllustration } from './ContourIllustration';
 import type { IconName } from './Icon';
 import { Text } from './Text';
+import { useIsShortScreen } from './useIsShortScreen';
 
-const SHORT_SCREEN_HEIGHT = 720;
 const COMPACT_ILLUSTRATION_SCALE = 0.62;
 
 interface EmptyStateProps {
@@ -22,7 +21,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, isCompact = false, children }: EmptyStateProps) {
-  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={styles.container}>

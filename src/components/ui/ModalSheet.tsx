@@ -41,7 +41,7 @@ function SheetPanel({ footer, children, ...headerProps }: ModalSheetProps) {
       <Animated.View
         entering={SlideInDown.duration(durationsMs.slow)}
         exiting={SlideOutDown.duration(durationsMs.normal)}
-        style={styles.container}
+        style={styles.slide}
       >
         <Animated.View
           role="dialog"
@@ -66,6 +66,7 @@ function SheetPanel({ footer, children, ...headerProps }: ModalSheetProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  slide: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

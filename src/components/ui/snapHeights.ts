@@ -26,12 +26,19 @@ function resolveSnapPoint(snapPoint: SnapPoint, layout: SheetLayout): number {
   }
 }
 
-/** Returns one height per snap point, never decreasing and never above `layout.maxHeight`. */
+/**
+ * Returns one height per snap point, strictly increasing: the sheet derives its index from its
+ * height, so two equal heights, as before the first layout, would move it to the lower index.
+ */
 export function computeSnapHeights(
   snapPoints: readonly SnapPoint[],
   layout: SheetLayout,
 ): number[] {
   return snapPoints
     .map((snapPoint) => Math.min(resolveSnapPoint(snapPoint, layout), layout.maxHeight))
-    .sort((first, second) => first - second);
+    .sort((first, second) => first - second)
+    .reduce<number[]>(
+      (heights, height) => [...heights, Math.max(height, (heights.at(-1) ?? 0) + 1)],
+      [],
+    );
 }

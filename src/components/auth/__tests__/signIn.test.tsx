@@ -122,9 +122,12 @@ it('switches to English at once', async () => {
   expect(await screen.findByRole('button', { name: 'Get a code' })).toBeOnTheScreen();
 });
 
-it('explains a session that expires while a sheet is open', async () => {
+it.each([
+  ['sheet', 'Modifier mon profil'],
+  ['dialog', 'Se déconnecter'],
+])('explains a session that expires while a %s is open', async (_overlay, buttonName) => {
   const { session } = await renderApp({ url: '/profile' });
-  await pressControl('Modifier mon profil');
+  await pressControl(buttonName);
 
   await act(() => session.signOut('expired'));
 

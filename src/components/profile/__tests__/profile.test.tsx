@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { darkColors } from '@/lib/theme/colors';
 import { createTestContext } from '@test/createTestContext';
+import { buildArea, storeArea } from '@test/offlineAreaBuilders';
 import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { buildNewRoute } from '@test/routeBuilders';
@@ -71,6 +72,30 @@ describe('preferences', () => {
     await pressControl('Sombre', 'radio');
 
     expect(screen.getByRole('heading', { name: 'Profil' })).toHaveStyle({ color: darkColors.text });
+  });
+});
+
+describe('storage', () => {
+  async function openStorageWithArea() {
+    const context = await createTestContext();
+    await storeArea(context, buildArea({ bytes: 24e6 }));
+    return renderApp({ url: '/profile/storage', context });
+  }
+
+  it('counts offline maps', async () => {
+    await openStorageWithArea();
+
+    expect(await screen.findByLabelText('Utilisés par Lacet 24 Mo')).toBeOnTheScreen();
+  });
+
+  it('deletes every map pack once confirmed', async () => {
+    const { platform } = await openStorageWithArea();
+
+    await pressControl('Supprimer toutes les cartes');
+    await pressControl('Supprimer');
+
+    await screen.findByText('Cartes supprimées');
+    expect(await platform.offlinePacks.listPackIds()).toEqual([]);
   });
 });
 

@@ -25,3 +25,9 @@ it('limits tall content to maxHeight', () => {
 it('keeps heights in ascending order when a header outgrows the next snap point', () => {
   expect(computeSnapHeights(['header', 0.5], { ...LAYOUT, headerHeight: 350 })).toEqual([400, 450]);
 });
+
+it('separates equal heights before the body is measured', () => {
+  expect(computeSnapHeights(['header', 'content'], { ...LAYOUT, bodyHeight: 0 })).toEqual([
+    180, 181,
+  ]);
+});
