@@ -4,13 +4,11 @@ Celery's result backend is not used: it is local to each greenlet, so under geve
 would open its own connection pool and start a polling greenlet that never stops.
 """
 
-import json
 import math
 from collections.abc import Callable
-from typing import TypeVar
 from uuid import uuid4
 
-from flask import current_app
+from flask import Response, current_app, jsonify
 from pydantic import BaseModel
 from pydantic_core import to_json
 
@@ -20,8 +18,6 @@ from lacet.jobs import MAP_DATA_QUEUE, get_celery_app
 from lacet.redis_client import REDIS_TIMEOUT_S, build_redis_key, get_redis
 from lacet.settings import get_settings
 
-ResultT = TypeVar("ResultT", bound=BaseModel)
-
 SNAP_LEG_TASK = "lacet.snapping.snap_leg"
 SAMPLE_ELEVATIONS_TASK = "lacet.elevation.sample_elevations"
 
@@ -30,7 +26,7 @@ REPLY_LIFETIME_S = 60
 MAX_BLOCKING_S = REDIS_TIMEOUT_S / 2
 
 
-def call_task(task_name: str, request: BaseModel, result_schema: type[ResultT]) -> ResultT:
+def call_task(task_name: str, request: BaseModel) -> Response:
     """Send the task by name, so that web workers import neither SciPy nor GDAL."""
     timeout_s = get_settings().map_task_timeout_s
     reply_key = build_redis_key("task-reply", uuid4())
@@ -42,11 +38,11 @@ def call_task(task_name: str, request: BaseModel, result_schema: type[ResultT]) 
         queue=MAP_DATA_QUEUE, expires=timeout_s, soft_time_limit=timeout_s, ignore_result=True
     )
 
-    reply = json.loads(_wait_for_reply(reply_key, timeout_s))
+    reply = current_app.json.loads(_wait_for_reply(reply_key, timeout_s))
     if "error" in reply:
         error = ApiError.model_validate(reply["error"])
         raise ServiceError(error.code, error.message)
-    return result_schema.model_validate(reply["result"])
+    return jsonify(reply["result"])
 
 
 def reply_to_caller(reply_key: str, compute_result: Callable[[], BaseModel]) -> None:

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from sqlalchemy import delete, text
 
 from lacet.database import db
-from lacet.map_data.bulk_copy import copy_rows
+from lacet.map_data.bulk_transfer import copy_rows
 from lacet.places.enums import PlaceKind
 from lacet.places.lexemes import MAJOR_PLACE_LEXEME, build_area_lexeme, build_full_name_lexeme
 from lacet.places.models import IndexedPlace

@@ -25,7 +25,6 @@ from lacet.places.text import (
 MAX_RESULT_COUNT = 10
 MIN_QUERY_LENGTH = 2
 MIN_CORRECTED_QUERY_LENGTH = 3
-MAX_WORD_COUNT = 8
 
 # The terms of a place's score, beside its importance, which is between 0 and 1.
 NO_TYPO_WEIGHT = 0.5
@@ -57,7 +56,7 @@ def search_places(query: str, center: LatLon | None) -> list[Place]:
 
 
 def _build_typo_tolerant_tsquery(query: str) -> str:
-    words = list_significant_words(split_words(query))[:MAX_WORD_COUNT]
+    words = list_significant_words(split_words(query))
     is_corrected = sum(map(len, words)) >= MIN_CORRECTED_QUERY_LENGTH
     terms = []
     for index, word in enumerate(words):

@@ -6,13 +6,18 @@ from string import ascii_lowercase
 
 from anyascii import anyascii
 
+# Transliteration can turn a short text into thousands of letters.
+MAX_WORD_LENGTH = 30
+MAX_WORD_COUNT = 12
+
 ABBREVIATIONS = {"st": "saint", "ste": "sainte", "stes": "saintes", "mt": "mont"}
 # Articles and prepositions, which a query may leave out or get wrong.
 STOP_WORDS = {"a", "au", "aux", "d", "de", "des", "du", "en", "et", "l", "la", "le", "les", "sur"}
 
 
 def split_words(text: str) -> list[str]:
-    return re.findall(r"[a-z0-9]+", anyascii(text).lower())
+    words = re.findall(r"[a-z0-9]+", anyascii(text).lower())
+    return [word[:MAX_WORD_LENGTH] for word in words[:MAX_WORD_COUNT]]
 
 
 def expand_abbreviation(word: str) -> str:

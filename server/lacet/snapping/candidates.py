@@ -26,12 +26,11 @@ def find_candidates(
 ) -> dict[int, Candidate]:
     """Return a candidate by edge index, for each usable edge within MAX_SNAP_DISTANCE_M."""
     projection = LocalProjection(position)
-    search_min, search_max = UNITS_PER_DEGREE * projection.unproject_points(
-        [[-MAX_SNAP_DISTANCE_M] * 2, [MAX_SNAP_DISTANCE_M] * 2]
-    )
-    edge_mins, edge_maxs = edges.bounds
-    is_overlapping = ((edge_mins <= search_max) & (edge_maxs >= search_min)).all(axis=1)
-    edge_indexes = np.flatnonzero(is_overlapping & is_usable)
+    first_points = edges.points.take(edges.first_point_indexes, axis=0)
+    east_m, north_m = projection.project_points(first_points / UNITS_PER_DEGREE).T
+    # No point of an edge is farther from its first point than its length.
+    is_in_reach = east_m**2 + north_m**2 <= (edges.records["length_m"] + MAX_SNAP_DISTANCE_M) ** 2
+    edge_indexes = np.flatnonzero(is_in_reach & is_usable)
     if len(edge_indexes) == 0:
         return {}
 

@@ -20,7 +20,7 @@ MAX_LATITUDE = 85
 
 def group_edges_by_cell(edges: Edges) -> Iterator[tuple[int, Edges]]:
     """Yield (cell id, edges). An edge belongs to every cell that its bounds overlap."""
-    south_west, north_east = edges.bounds
+    south_west, north_east = edges.compute_bounds()
     cell_ranges = (np.hstack([south_west, north_east]) // UNITS_PER_CELL).tolist()
 
     edge_indexes_by_cell: defaultdict[int, list[int]] = defaultdict(list)

@@ -55,9 +55,8 @@ class Edges:
         """One integer per point, equal where coordinates are equal, across regions too."""
         return self.points.view(np.int64).ravel()
 
-    @cached_property
-    def bounds(self) -> tuple[NDArray[np.int32], NDArray[np.int32]]:
-        """The south-west and the north-east corner of each edge."""
+    def compute_bounds(self) -> tuple[NDArray[np.int32], NDArray[np.int32]]:
+        """Return the south-west and the north-east corner of each edge."""
         return (
             np.minimum.reduceat(self.points, self.first_point_indexes),
             np.maximum.reduceat(self.points, self.first_point_indexes),

@@ -2,10 +2,10 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import ARRAY, Integer, any_, delete, literal, select, text
+from sqlalchemy import delete, text
 
 from lacet.database import db
-from lacet.map_data.bulk_copy import copy_rows
+from lacet.map_data.bulk_transfer import copy_rows, fetch_binary_rows
 from lacet.snapping.cells import group_edges_by_cell
 from lacet.snapping.edges import Edges
 from lacet.snapping.models import TrailCell
@@ -25,12 +25,11 @@ MERGE_CHUNKS = text(
 
 
 def load_edges(cell_ids: list[int]) -> Edges:
-    rows = db.session.execute(
-        select(TrailCell.records, TrailCell.points)
-        .where(TrailCell.cell_id == any_(literal(cell_ids, ARRAY(Integer))))
-        .order_by(TrailCell.cell_id, TrailCell.region)
-    ).all()
-    return Edges.from_bytes((row.records for row in rows), (row.points for row in rows))
+    rows = fetch_binary_rows(
+        "SELECT records, points FROM trail_cells WHERE cell_id = ANY(%s) ORDER BY cell_id, region",
+        [cell_ids],
+    )
+    return Edges.from_bytes((records for records, _ in rows), (points for _, points in rows))
 
 
 def replace_edges(region: str, batches: Iterable[Edges]) -> int:

@@ -1,4 +1,5 @@
 from apiflask import APIBlueprint
+from flask import Response
 
 from lacet.accounts.authentication import bearer_auth, get_current_user
 from lacet.errors import ErrorCode, ServiceError
@@ -16,7 +17,7 @@ blueprint = APIBlueprint("snapping", __name__)
 @blueprint.auth_required(bearer_auth)
 @blueprint.input(SnapRequest, arg_name="body")
 @blueprint.output(SnappedLeg)
-def snap_leg(body: SnapRequest) -> SnappedLeg:
+def snap_leg(body: SnapRequest) -> Response:
     """Join two positions along trails."""
     rate_limit = get_settings().snap_rate_limit
     enforce_rate_limit("snap", get_current_user().id, rate_limit, fail_open=False)
@@ -26,4 +27,4 @@ def snap_leg(body: SnapRequest) -> SnappedLeg:
             ErrorCode.SNAP_LEG_TOO_LONG,
             f"start and end must be at most {MAX_LEG_DISTANCE_M} m apart, got {distance_m:.0f} m",
         )
-    return call_task(SNAP_LEG_TASK, body, SnappedLeg)
+    return call_task(SNAP_LEG_TASK, body)

@@ -56,6 +56,10 @@ def test_query_finds_nothing(query: str) -> None:
     assert search_names(query) == []
 
 
+def test_query_that_transliterates_to_thousands_of_letters_finds_nothing() -> None:
+    assert search_names("\N{ARABIC LIGATURE BISMILLAH AR-RAHMAN AR-RAHEEM}" * 100) == []
+
+
 def test_exact_name_ranks_above_longer_names_then_typos() -> None:
     index_places(build_place("Vers"), build_place("Varsovie"), build_place("Vars"))
 
@@ -63,12 +67,10 @@ def test_exact_name_ranks_above_longer_names_then_typos() -> None:
 
 
 def test_larger_town_ranks_first_among_equal_matches() -> None:
-    index_places(
-        build_place("Valence", id="small", population=200),
-        build_place("Valence", id="very large", population=60_000),
-    )
+    city = build_place("Valence", population=60_000)
+    index_places(build_place("Valence", population=200), city)
 
-    assert search_places("valence", None)[0].id == "very large"
+    assert search_places("valence", None)[0].id == city.id
 
 
 def test_higher_summit_ranks_first_among_equal_matches() -> None:
