@@ -114,7 +114,7 @@ function Notice({ children, ...bannerProps }: NoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: radii.card, overflow: 'hidden' },
+  notice: { marginTop: spacing.xs, borderRadius: radii.card, overflow: 'hidden' },
   banner: { alignItems: 'flex-start', paddingVertical: spacing.md },
   action: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

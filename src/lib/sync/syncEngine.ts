@@ -13,9 +13,9 @@ import type { SyncContext } from './syncContext';
 const CURSOR_KEY = 'sync/cursor';
 const LAST_PULLED_AT_KEY = 'sync/lastPulledAtMs';
 
-export type SyncFailure = 'server' | 'storage';
+type SyncFailure = 'server' | 'storage';
 
-export interface SyncEngineState {
+interface SyncEngineState {
   isSyncing: boolean;
   /** Null until a first pull has reached the last page. */
   lastPulledAtMs: number | null;
