@@ -12,7 +12,7 @@ export function advanceClock(durationS: number): void {
 }
 
 /** Freezes `Date.now()` on a whole second, so that elapsed times are exact. */
-export function freezeClock(): void {
+function freezeClock(): void {
   jest.spyOn(Date, 'now').mockReturnValue(new Date(2027, 0, 9, 9).getTime());
 }
 

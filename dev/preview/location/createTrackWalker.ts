@@ -12,7 +12,7 @@ const DEVIATION_BEARINGS_DEG = Array.from({ length: 12 }, (_, index) => index * 
 /** The deviation keeps its bearing while it achieves this share of the best possible distance. */
 const MIN_DEVIATION_RATIO = 0.85;
 
-export type WalkerPosition = Pick<LocationFix, 'lat' | 'lon' | 'altitudeM'> & { courseDeg: number };
+type WalkerPosition = Pick<LocationFix, 'lat' | 'lon' | 'altitudeM'> & { courseDeg: number };
 
 /** Returns the position at `walkedM` along `points`, moved `deviationM` away from the track. */
 export function createTrackWalker(

@@ -19,6 +19,8 @@ export function OutingRecovery() {
   const { recorder } = useUserServices();
   const pathname = usePathname();
   const openOuting = useOpenOuting();
+  // The follow screen switches to the new state by itself.
+  const showOuting = pathname === '/follow' ? undefined : openOuting;
   const resumeOuting = useResumeOuting(showOuting);
   const stop = useAction(() => recorder.stopOuting().then(showOuting));
   const interruptedOuting = useRecorderState((state) =>
@@ -31,10 +33,6 @@ export function OutingRecovery() {
     if (isStopped && pathname === '/') openOuting();
   });
   useEffect(() => reopenSummary(), []);
-
-  function showOuting() {
-    if (pathname !== '/follow') openOuting();
-  }
 
   if (!interruptedOuting) return null;
   return (

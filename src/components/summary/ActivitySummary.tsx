@@ -18,7 +18,7 @@ import { SummaryStats } from './SummaryStats';
 import { SummaryTitle } from './SummaryTitle';
 import { TooShortOuting } from './TooShortOuting';
 
-const SNAP_POINTS = [0.7, 'content'] as const;
+const SNAP_POINTS = [0.655, 'content'] as const;
 const PROFILE_HEIGHT = 72;
 
 interface ActivitySummaryProps extends Pick<FinishedActivityProps, 'durationS' | 'onSaved'> {

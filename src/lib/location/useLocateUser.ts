@@ -9,7 +9,7 @@ import type { LocationAdapter, LocationFix } from '@/platform/location';
 /** Indoors, Android can wait for a fix indefinitely. */
 const FIX_TIMEOUT_MS = 15_000;
 
-export type LocateResult =
+type LocateResult =
   | { status: 'located'; coordinate: Coordinate }
   /** `message` is user text that says what to do. */
   | { status: 'failed'; message: string };

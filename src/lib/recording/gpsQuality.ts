@@ -4,7 +4,7 @@ import { isAccurateFix } from './sampling';
 
 export const MAX_FIX_AGE_MS = 15_000;
 
-export type GpsQuality = 'searching' | 'weak' | 'good';
+type GpsQuality = 'searching' | 'weak' | 'good';
 
 export function getGpsQuality(fix: LocationFix | null, nowMs: number): GpsQuality {
   if (!fix || nowMs - fix.timestampMs > MAX_FIX_AGE_MS) return 'searching';

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { PositionMarker } from '@/components/map/PositionMarker';
 import type { Sport } from '@/lib/routes/types';
 import { getMapCamera, getSourceCoordinates, panMap } from '@test/fakeMap';
 import type { FixSequenceOptions } from '@test/fixBuilders';
@@ -139,6 +140,18 @@ describe('the map', () => {
     await simulateWalk({ durationS: 1, eastM: 40 });
 
     expect(getMapCamera().center.lon).toBeCloseTo(buildCoordinate({ eastM: 40 }).lon, 5);
+  });
+
+  it('shows the accuracy and the compass heading', async () => {
+    const { simulateWalk, platform } = await renderOuting();
+    await simulateWalk({ durationS: 1, accuracyM: 12 });
+
+    act(() => platform.location.emitHeading(91));
+
+    expect(screen.UNSAFE_getByType(PositionMarker).props).toMatchObject({
+      accuracyM: 12,
+      headingDeg: 90,
+    });
   });
 
   it('stays where the user panned it', async () => {

@@ -39,7 +39,7 @@ it.each(['undetermined', 'approximate'] as const)(
 );
 
 it.each([
-  ['denied', 'Autorisez la position'],
+  ['denied', 'Autorisez Lacet'],
   ['servicesOff', 'Activez la localisation'],
 ] as const)('says what to do when access is %s', async (access, expectedText) => {
   expect(await locateUserWith({ access })).toEqual({

@@ -17,7 +17,7 @@ it('reads back its entries in order', () => {
 it('loses only the truncated entry, wherever the write was cut', () => {
   const firstEntry = buildEntry(0);
   const lastEntry = buildEntry(60_000);
-  const interruptedText = serializeJournalEntry(buildEntry(30_000));
+  const interruptedText = serializeJournalEntry(buildEntry(30_000)).trimEnd();
 
   for (let length = 0; length < interruptedText.length; length++) {
     const text =

@@ -1,6 +1,6 @@
 export const recording = {
   locate: {
-    denied: 'Autorisez la position dans les réglages pour vous situer.',
+    denied: 'Autorisez Lacet à utiliser votre position dans les réglages.',
     servicesOff: 'Activez la localisation du téléphone pour vous situer.',
     unavailable: 'Position introuvable pour l’instant. Réessayez à ciel ouvert.',
   },
@@ -41,10 +41,10 @@ export const recording = {
     freeTitle: 'Sortie libre',
     freeDescription: 'Lacet enregistre votre trace, même sans réseau.',
     distanceToStart: 'départ à {{distance}}',
-    atStart: 'départ ici',
+    atStart: 'vous êtes au départ',
     direction: 'Sens',
     forward: 'Celui du tracé',
-    reversed: 'Inverse',
+    reversed: 'Inversé',
     mapAvailable: 'Carte disponible hors ligne',
     mapMissing: 'Carte non téléchargée',
     mapMissingOffline: 'Carte non téléchargée : le guidage fonctionne, sans fond de carte.',
@@ -69,7 +69,7 @@ export const recording = {
     subtitle: 'Votre téléphone va vous demander deux autorisations.',
     locationTitle: 'Position en arrière-plan',
     locationBody:
-      'Pour enregistrer écran éteint, seulement pendant vos sorties. Si vous refusez, la sortie démarre quand même.',
+      'Pour enregistrer même écran éteint, seulement pendant vos sorties. Si vous refusez, la sortie démarre quand même.',
     notificationsTitle: 'Notifications',
     notificationsBody:
       'Pour vous prévenir si vous quittez l’itinéraire. Si vous refusez, aucune alerte ne sonnera dans votre poche.',
@@ -138,6 +138,6 @@ export const recording = {
     helpMessage: 'J’ai besoin de secours.',
     positionMessage:
       'Ma position à {{time}} : {{decimal}} ({{sexagesimal}}), altitude {{altitude}}, précision {{accuracy}}.',
-    failed: 'Impossible depuis Lacet. Passez par l’application Téléphone ou Messages.',
+    failed: 'Lacet n’a pas pu l’ouvrir. Passez par l’application Téléphone ou Messages.',
   },
 };
