@@ -34,12 +34,13 @@ interface PlanHandlesProps {
 export const PlanHandles = memo(function PlanHandles(props: PlanHandlesProps) {
   const plan = usePlan(props.planner);
   const selectedId = useStore(props.planner.store, (state) => state.selectedWaypointId);
+  const activeId = props.draggedHandleId ?? selectedId;
   const camera = useCameraState((state) => state.settledCamera);
   const frame = useCameraState((state) => state.frame);
   const metersPerPoint = useMetersPerPoint();
   const bbox = bufferBbox(getVisibleBbox(camera, frame), OFFSCREEN_MARGIN_PT * metersPerPoint);
 
-  return selectVisibleHandles(plan, { bbox, metersPerPoint }, selectedId).map((handle) => (
+  return selectVisibleHandles(plan, { bbox, metersPerPoint }, activeId).map((handle) => (
     <HandleMarker
       key={handle.id}
       {...props}

@@ -13,6 +13,7 @@ import type { PlanWaypoint } from '@/lib/planner/plan';
 import type { Planner } from '@/lib/planner/planner';
 import { getPlanPoints } from '@/lib/planner/planTrack';
 import type { Bbox, Coordinate } from '@/lib/routes/types';
+import { useUserServices } from '@/lib/services/context';
 
 import { PlanLayers } from './PlanLayers';
 import { PlannerBottomControls } from './PlannerBottomControls';
@@ -32,6 +33,7 @@ interface PlannerMapProps {
 }
 
 export function PlannerMap({ planner, onClose, onSave }: PlannerMapProps) {
+  const { mapPosition } = useUserServices();
   const mapRef = useRef<TopoMapHandle>(null);
   const [initialBbox] = useState(() => computePlanBbox(planner));
   const [position, setPosition] = useState<Coordinate | null>(null);
@@ -56,7 +58,8 @@ export function PlannerMap({ planner, onClose, onSave }: PlannerMapProps) {
 
   function showPosition(coordinate: Coordinate) {
     setPosition(coordinate);
-    mapRef.current?.centerOn(coordinate, { zoom: PLACE_ZOOM });
+    const zoom = Math.max(mapPosition.store.getState().camera?.zoom ?? 0, PLACE_ZOOM);
+    mapRef.current?.centerOn(coordinate, { zoom });
   }
 
   function showWaypoint(waypoint: PlanWaypoint) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { MapControlRow } from '@/components/map/MapControlRow';
@@ -19,6 +20,8 @@ import { type Coordinate, SPORTS } from '@/lib/routes/types';
 import { mapColors } from '@/lib/theme/tokens';
 
 import { mapPillStyle } from './mapPillStyle';
+
+const NARROW_SCREEN_WIDTH = 385;
 
 interface PlannerTopControlsProps {
   planner: Planner;
@@ -61,6 +64,7 @@ export function PlannerTopControls({
 
 function SearchButton({ onPlaceSelect }: Pick<PlannerTopControlsProps, 'onPlaceSelect'>) {
   const { t } = useTranslation('places');
+  const isNarrowScreen = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -72,7 +76,7 @@ function SearchButton({ onPlaceSelect }: Pick<PlannerTopControlsProps, 'onPlaceS
       >
         <Icon name="search" size={19} color={mapColors.onControl} />
         <Text color={mapColors.onControl} numberOfLines={1} style={styles.placeholder}>
-          {t('placeholder')}
+          {t(isNarrowScreen ? 'shortPlaceholder' : 'placeholder')}
         </Text>
       </Touchable>
       {isOpen && <PlaceSearch onSelect={onPlaceSelect} onClose={() => setIsOpen(false)} />}

@@ -2,7 +2,7 @@ import type { Coordinate } from '@/lib/routes/types';
 
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './distance';
 
-export interface SegmentProjection {
+interface SegmentProjection {
   /** Position of the nearest point: 0 at `start`, 1 at `end`. */
   fraction: number;
   distanceM: number;

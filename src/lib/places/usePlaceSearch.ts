@@ -10,7 +10,7 @@ import { fetchPlaces, type Place } from './placesApi';
 const MIN_QUERY_LENGTH = 2;
 const DEBOUNCE_MS = 150;
 
-export type PlaceSearchState =
+type PlaceSearchState =
   | { status: 'idle' | 'offline' | 'loading' | 'empty' }
   | { status: 'failed'; error: unknown; retry: () => void }
   | { status: 'found'; places: Place[] };

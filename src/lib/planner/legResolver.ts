@@ -11,7 +11,7 @@ import type { Planner } from './planner';
 
 const MAX_CONCURRENT_REQUESTS = 4;
 
-export interface LegResolverDependencies {
+interface LegResolverDependencies {
   network: Pick<Network, 'store'>;
   snapLeg(request: Schema<'SnapRequest'>): Promise<Schema<'SnappedLeg'>>;
   fillElevations(points: TrackPoint[]): Promise<TrackPoint[]>;

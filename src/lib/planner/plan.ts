@@ -4,7 +4,7 @@ export interface PlanWaypoint extends Coordinate {
   id: number;
 }
 
-export type LegStatus = 'awaitingSnap' | 'awaitingElevation' | 'resolved';
+type LegStatus = 'awaitingSnap' | 'awaitingElevation' | 'resolved';
 
 export interface Leg {
   id: number;

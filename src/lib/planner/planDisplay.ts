@@ -20,13 +20,13 @@ interface MapViewport {
 }
 
 /**
- * The handles inside `bbox` that a finger can tell apart. Of two that overlap, the selected
- * waypoint wins, then the start, the finish, the other waypoints and the midpoints.
+ * The handles inside `bbox` that a finger can tell apart. Of two that overlap, the selected or
+ * dragged one wins, then the start, the finish, the other waypoints and the midpoints.
  */
 export function selectVisibleHandles(
   plan: Plan,
   { bbox, metersPerPoint }: MapViewport,
-  selectedWaypointId: number | null,
+  activeHandleId: number | null,
 ): Handle[] {
   const waypoints = plan.waypoints.map((coordinate, index): Handle => ({
     type: 'waypoint',
@@ -37,9 +37,9 @@ export function selectVisibleHandles(
   const midpoints = plan.legs.flatMap(({ id, status, midpoint }, index): Handle[] =>
     status === 'awaitingSnap' ? [] : [{ type: 'midpoint', id, index, coordinate: midpoint }],
   );
-  const selected = waypoints.filter(({ id }) => id === selectedWaypointId);
+  const active = waypoints.concat(midpoints).filter(({ id }) => id === activeHandleId);
   const candidates = new Set(
-    selected.concat(waypoints.slice(0, 1), waypoints.slice(-1), waypoints, midpoints),
+    active.concat(waypoints.slice(0, 1), waypoints.slice(-1), waypoints, midpoints),
   );
 
   const handles: Handle[] = [];
@@ -56,7 +56,7 @@ export function selectVisibleHandles(
   return handles.sort((a, b) => a.id - b.id);
 }
 
-export interface DraggedLeg {
+interface DraggedLeg {
   leg: Leg;
   /** The ends of `leg` that stay where they are. */
   fixedEnds: Coordinate[];

@@ -5,9 +5,9 @@ import type { TrackPoint } from '@/lib/routes/types';
 import type { Plan } from './plan';
 import { getPlanPoints } from './planTrack';
 
-export type PlanSizeError = 'tooFewPoints' | 'tooManyPoints';
+type PlanSizeError = 'tooFewPoints' | 'tooManyPoints';
 
-export interface PlanSummary {
+interface PlanSummary {
   points: TrackPoint[];
   distanceM: number;
   /** `climbM` and `descentM` are partial sums while `hasMissingElevations` is true. */

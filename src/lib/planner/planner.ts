@@ -11,7 +11,7 @@ import { countPlanPoints, type Plan } from './plan';
 import { applyEdit, type PlanEdit } from './planEdits';
 import type { PlannerDraft } from './plannerDraft';
 
-export interface PlannerState {
+interface PlannerState {
   history: History<Plan>;
   formValues: RouteFormValues;
   isSnapEnabled: boolean;

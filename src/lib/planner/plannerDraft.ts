@@ -8,7 +8,7 @@ import { convertTrackToPlan } from './planTrack';
 /** The planner's URL parameters. A new route has none. */
 export type PlannerParams = { routeId?: string; communityId?: string; shareToken?: string };
 
-export type SaveTarget =
+type SaveTarget =
   /** `routeId` is chosen up front, so that saving a draft twice cannot duplicate the route. */
   | { type: 'create' | 'copy'; routeId: string; sourceRouteId: string | null }
   /** `base` is the version that the planner opened, from which sync detects a conflict. */

@@ -9,7 +9,7 @@ import type { PlannerDraft, PlannerParams } from './plannerDraft';
 const RECORD_KEY = 'plannerDrafts';
 const DIRECTORY_PATH = 'planner-drafts';
 
-export interface DraftRecord {
+interface DraftRecord {
   params: PlannerParams;
   name: string;
   filePath: string;
@@ -38,7 +38,16 @@ export function createPlannerDraftService({
     );
     await storage.records.write(RECORD_KEY, records);
     store.setState({ records });
-    if (previous) await storage.files.remove(previous.filePath);
+    await removeUnusedFiles(records);
+  }
+
+  /** Covers the replaced draft, and any partial file that a failed write left. */
+  async function removeUnusedFiles(records: DraftRecord[]) {
+    for (const fileName of await storage.files.list(DIRECTORY_PATH)) {
+      const filePath = `${DIRECTORY_PATH}/${fileName}`;
+      if (records.every((record) => record.filePath !== filePath))
+        await storage.files.remove(filePath);
+    }
   }
 
   function enqueueWrite(write: () => Promise<void>): Promise<void> {

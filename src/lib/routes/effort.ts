@@ -1,6 +1,6 @@
 import type { Sport } from './types';
 
-export type EffortLevel = 'easy' | 'moderate' | 'hard' | 'veryHard';
+type EffortLevel = 'easy' | 'moderate' | 'hard' | 'veryHard';
 
 const CLIMB_PER_EFFORT_KM_M = 100;
 

@@ -4,6 +4,7 @@ export const places: typeof french = {
   title: 'Search',
   label: 'Search for a place',
   placeholder: 'Place, summit, hut',
+  shortPlaceholder: 'Search',
   clear: 'Clear the text',
   failed: 'Search failed',
   idle: {

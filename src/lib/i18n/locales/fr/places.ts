@@ -2,6 +2,7 @@ export const places = {
   title: 'Recherche',
   label: 'Rechercher un lieu',
   placeholder: 'Lieu, sommet, refuge',
+  shortPlaceholder: 'Rechercher',
   clear: 'Effacer le texte',
   failed: 'Recherche impossible',
   idle: {
