@@ -2,9 +2,15 @@ import type { Page } from '@playwright/test';
 
 import type { Point } from '@/lib/map/mercator';
 
-import { openApp } from './support/device';
+import { openApp, setAirplaneMode } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getPagePoint } from './support/map';
+import {
+  dragOnMap,
+  expectPlainBackground,
+  expectTopographicTiles,
+  getPagePoint,
+  showOnMap,
+} from './support/map';
 import { drawRoute, expectWaypointCount, getButton, getCenter, LAKE_LOOP } from './support/planner';
 
 const SWIPE_STEP_COUNT = 4;
@@ -40,4 +46,31 @@ test('a thumb beside a point drags it, without panning the map or adding a point
     .toEqual({ x: expect.closeTo(x - 40, 0), y: expect.closeTo(y + 32, 0) });
   expect(await getPagePoint(page, LAKE_LOOP[0])).toEqual(mapReference);
   await expectWaypointCount(page, 3);
+});
+
+test('a map opened offline gets its tiles when the network returns', async ({ page, account }) => {
+  await openApp(page, account, '/planner');
+  await expect(page.getByText('Carte de démonstration')).toBeVisible();
+  await setAirplaneMode(page, true);
+  await page.reload();
+  await expectPlainBackground(page);
+
+  await setAirplaneMode(page, false);
+
+  await expectTopographicTiles(page);
+});
+
+test('the map reopens where it was left after a restart', async ({ page, account }) => {
+  const [village, hamlet] = LAKE_LOOP;
+  await openApp(page, account, '/planner');
+  await showOnMap(page, LAKE_LOOP);
+  await dragOnMap(page, village, hamlet);
+  const { x, y } = await getPagePoint(page, village);
+
+  await page.reload();
+
+  expect(await getPagePoint(page, village)).toEqual({
+    x: expect.closeTo(x, -1),
+    y: expect.closeTo(y, -1),
+  });
 });

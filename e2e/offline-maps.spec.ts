@@ -11,7 +11,7 @@ import {
 import { createRoute, readDemoTrack } from './support/routes';
 
 const ROUTE_NAME = 'Lac Verdet';
-const NO_MAP_NOTICE = 'Pas de carte téléchargée pour cette zone';
+const NO_MAP_NOTICE = 'Zone non téléchargée';
 
 test.beforeEach(async ({ page, account }) => {
   await createRoute(account, { name: ROUTE_NAME, points: await readDemoTrack('lac-verdet') });

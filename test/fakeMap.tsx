@@ -17,7 +17,7 @@ import type {
 
 import { listGeometryCoordinates } from './listGeometryCoordinates';
 
-export interface FakeMap extends MapAdapter {
+interface FakeMap extends MapAdapter {
   getTileAuthorization(): TileAuthorization | null;
 }
 

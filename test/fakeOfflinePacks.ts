@@ -10,7 +10,7 @@ interface FakePack {
   isActive: boolean;
 }
 
-export interface FakeOfflinePacks extends OfflinePacks {
+interface FakeOfflinePacks extends OfflinePacks {
   packs: Map<string, FakePack>;
   /** Sets the status of every pack that is downloading. A `progress` of 1 completes it. */
   advanceDownloads(progress: number, tileBytes: number): void;

@@ -1,12 +1,13 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Asset } from 'expo-asset';
-import { Map as MapLibreMap } from 'maplibre-gl';
+import { Map as MapLibreMap, type RasterTileSource } from 'maplibre-gl';
 
 import { reportError } from '@/lib/errors/reportError';
 import type { MapViewProps } from '@/platform/map';
 
 import { transformTileRequest } from './tileProtocol';
+import { deviceSettings } from '../device/deviceSettings';
 
 /** End-to-end tests reach the map through its container. */
 export type MapContainer = HTMLElement & { maplibreMap?: MapLibreMap };
@@ -33,6 +34,15 @@ export function createMapLibreMap(
     // Missing tiles are expected offline, where the app shows its own notice.
     if (!('tile' in event)) reportError(event.error);
   });
+  // MapLibre Native reloads failed tiles when the network returns; maplibre-gl does not.
+  const unsubscribe = deviceSettings.subscribe(({ isAirplaneModeOn }, previous) => {
+    if (isAirplaneModeOn || !previous.isAirplaneModeOn) return;
+    for (const [id, source] of Object.entries(props.mapStyle.sources)) {
+      if (source.type === 'raster')
+        map.getSource<RasterTileSource>(id)?.setTiles(source.tiles ?? []);
+    }
+  });
+  map.on('remove', unsubscribe);
   return map;
 }
 

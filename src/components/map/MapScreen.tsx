@@ -91,7 +91,13 @@ export function MapScreen({
         >
           {topControls}
         </View>
-        <View style={styles.controls}>
+        <View
+          style={
+            hasCornerControlsOnly
+              ? [styles.noticeBetweenControls, { top: statusBarHeight }]
+              : styles.controls
+          }
+        >
           <MapNotice />
         </View>
       </View>
@@ -127,5 +133,11 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
   scale: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  noticeBetweenControls: {
+    position: 'absolute',
+    left: CORNER_CONTROL_WIDTH + spacing.sm,
+    right: CORNER_CONTROL_WIDTH + spacing.sm,
+    pointerEvents: 'box-none',
+  },
   scaleBesideControls: { paddingTop: 0, paddingRight: CORNER_CONTROL_WIDTH },
 });

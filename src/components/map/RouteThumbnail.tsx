@@ -5,7 +5,6 @@ import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { decodePolyline } from '@/lib/geo/polyline';
-import type { TrackVariant } from '@/lib/map/layers';
 import type { Rect } from '@/lib/map/mercator';
 import { computeThumbnailLayout } from '@/lib/map/thumbnailLayout';
 import { buildTileUrl, type Tile } from '@/lib/map/tiles';
@@ -20,14 +19,12 @@ interface RouteThumbnailProps {
   previewPolyline: string;
   /** The side of the square, in points. */
   size: number;
-  variant?: TrackVariant;
 }
 
 /** Tile images under an SVG line: unlike a map view, cheap enough for every row of a list. */
 export const RouteThumbnail = memo(function RouteThumbnail({
   previewPolyline,
   size,
-  variant = 'route',
 }: RouteThumbnailProps) {
   const styles = useStyles();
   const { tiles, path } = useMemo(
@@ -42,7 +39,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({
       ))}
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Path d={path} stroke={mapColors.casing} strokeWidth={4} {...LINE_PROPS} />
-        <Path d={path} stroke={mapColors[variant]} strokeWidth={2.2} {...LINE_PROPS} />
+        <Path d={path} stroke={mapColors.route} strokeWidth={2.2} {...LINE_PROPS} />
       </Svg>
     </View>
   );

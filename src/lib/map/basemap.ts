@@ -18,7 +18,7 @@ interface BasemapState {
   authorization: TileAuthorization | null;
 }
 
-export interface Basemap extends UserService {
+interface Basemap extends UserService {
   store: StoreApi<BasemapState>;
   /** Never rejects: a failure increments `failureCount`. */
   refreshTileSource(): Promise<void>;

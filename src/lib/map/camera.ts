@@ -23,7 +23,7 @@ const FIT_MARGIN_PT = 18;
 const MIN_UNOBSCURED_SIZE_PT = 96;
 
 /** Distances in points from the view's edges to a part that no control or sheet covers. */
-export interface MapInsets {
+interface MapInsets {
   top: number;
   bottom: number;
   horizontal: number;

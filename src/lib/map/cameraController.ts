@@ -9,11 +9,11 @@ import { getCenteredCamera, getFittedCamera, type MapFrame } from './camera';
 export type CameraTarget = { type: 'bbox'; bbox: Bbox } | ({ type: 'center' } & MapCamera);
 
 /** Mainland France, for a map that has neither a saved position nor the server's default. */
-export const FALLBACK_TARGET: CameraTarget = {
+export const FALLBACK_TARGET = {
   type: 'center',
   center: { lat: 46.6, lon: 2.4 },
   zoom: 4.2,
-};
+} satisfies CameraTarget;
 
 type MoveCamera = (camera: MapCamera, options: { isAnimated: boolean }) => void;
 

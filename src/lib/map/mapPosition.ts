@@ -9,7 +9,7 @@ const RECORD_KEY = 'map-position';
 const MIN_SAVED_MOVE_M = 50;
 const MIN_SAVED_ZOOM_CHANGE = 0.1;
 
-export interface MapPosition extends UserService {
+interface MapPosition extends UserService {
   /** Where a map was last left; `center` is the middle of its unobscured part. */
   store: StoreApi<{ camera: MapCamera | null }>;
   saveCamera(camera: MapCamera): Promise<void>;

@@ -11,7 +11,7 @@ import { createUserPacks } from './userPacks';
 
 export type AreaRequest = AreaEstimate & Pick<OfflineArea, 'name' | 'previewPolyline'>;
 
-export interface OfflineAreas extends Required<UserService> {
+interface OfflineAreas extends Required<UserService> {
   store: AreaRepository['store'];
   /** Queues the area unless another already covers it. Resolves to the reason if it is refused. */
   requestArea(request: AreaRequest): Promise<DownloadRefusal | null>;
@@ -66,8 +66,12 @@ export function createOfflineAreas(dependencies: OfflineAreasDependencies): Offl
 
   async function removeArea(id: string): Promise<void> {
     // In this order, a kill leaves an orphaned pack, never a ready area without its tiles.
-    await repository.removeArea(id);
-    await packs.deletePack(id);
+    try {
+      await repository.removeArea(id);
+    } finally {
+      // A full disk can fail the write above, and deleting the pack is what frees it.
+      await packs.deletePack(id);
+    }
   }
 
   async function reconcilePacks(): Promise<void> {
@@ -78,8 +82,13 @@ export function createOfflineAreas(dependencies: OfflineAreasDependencies): Offl
     }
     for (const area of areas) {
       if (area.state !== 'ready' || packIds.includes(area.id)) continue;
-      const emptyArea = { ...area, bytes: 0, progress: 0 };
-      await repository.saveArea({ ...emptyArea, state: 'failed', failure: 'pack_missing' });
+      await repository.saveArea({
+        ...area,
+        bytes: 0,
+        progress: 0,
+        state: 'failed',
+        failure: 'pack_missing',
+      });
     }
   }
 

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { AreaMapScreen } from '@/components/offline/AreaMapScreen';
 import { AreaSheet } from '@/components/offline/AreaSheet';
@@ -11,7 +10,6 @@ import { useRoute } from '@/lib/routes/useRoute';
 import { useRouteTrack } from '@/lib/routes/useRouteTrack';
 
 export default function DownloadScreen() {
-  const { t } = useTranslation('offline');
   const { routeId } = useLocalSearchParams<{ routeId: string }>();
   const route = useRoute(routeId);
   const { data: track } = useRouteTrack(routeId);

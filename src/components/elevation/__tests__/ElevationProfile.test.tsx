@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { setImmediate } from 'node:timers/promises';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { AreaChart } from 'react-native-chart-kit/v2';
 import type { PanGesture } from 'react-native-gesture-handler';

@@ -4,7 +4,6 @@ import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { dragMarker, panMap } from '@test/fakeMap';
-import { renderAsScreen } from './renderAsScreen';
 import {
   buildCoordinate,
   buildLoopTrack,
@@ -12,6 +11,7 @@ import {
   TRACK_ORIGIN,
 } from '@test/trackBuilders';
 
+import { renderAsScreen } from './renderAsScreen';
 import { MapMarker } from '../MapMarker';
 import { MapScreen } from '../MapScreen';
 import { MarkerBadge } from '../MarkerBadge';

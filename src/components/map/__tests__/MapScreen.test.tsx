@@ -7,9 +7,9 @@ import { projectToView } from '@/lib/map/camera';
 import { createTestContext } from '@test/createTestContext';
 import { getMapCamera, getSourceCoordinates, panMap, pressMap } from '@test/fakeMap';
 import { storeArea } from '@test/offlineAreaBuilders';
-import { renderAsScreen } from './renderAsScreen';
 import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/trackBuilders';
 
+import { renderAsScreen } from './renderAsScreen';
 import { MapScreen } from '../MapScreen';
 import { RouteLine } from '../RouteLine';
 import { useSheetBinding } from '../sheetContext';
@@ -17,7 +17,7 @@ import type { TopoMapHandle } from '../useMapCamera';
 
 const SCREEN_SIZE = Dimensions.get('window');
 const NORTHWARD_TRACK = buildStraightTrack({ distanceM: 2000, bearingDeg: 0 });
-const NOT_DOWNLOADED_NOTICE = 'Pas de carte téléchargée pour cette zone';
+const NOT_DOWNLOADED_NOTICE = 'Zone non téléchargée';
 
 function FakeSheet({ height }: { height: number }) {
   const { onHeightChange } = useSheetBinding();

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { AppProviders } from '@/components/navigation/AppProviders';
-
 import { createTestContext, type TestContext } from '@test/createTestContext';
 
 /** Renders `element` as the only screen of a signed-in app. */

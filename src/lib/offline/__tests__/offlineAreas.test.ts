@@ -201,6 +201,18 @@ describe('failure', () => {
     expect(app.getAreas()).toMatchObject([{ state: 'failed', failure: 'pack_error' }]);
   });
 
+  it('frees a pack even when the disk is too full to write the record', async () => {
+    const app = await launchApp();
+    const { id } = await storeArea(app);
+    jest
+      .spyOn(app.platform.keyValueStorage, 'setItem')
+      .mockRejectedValue(new Error('disk is full'));
+
+    await expect(app.offlineAreas.removeArea(id)).rejects.toThrow('disk is full');
+
+    expect(app.getPacks()).toEqual([]);
+  });
+
   it('resumes the same pack on retry', async () => {
     const app = await launchApp();
     const { id } = await storeArea(

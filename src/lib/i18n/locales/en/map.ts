@@ -4,7 +4,7 @@ export const map: typeof french = {
   start: { label: 'Start', initial: 'S' },
   end: { label: 'Finish', initial: 'F' },
   notice: {
-    notDownloaded: 'No map downloaded for this area',
+    notDownloaded: 'Area not downloaded',
     unreachable: 'Base map unavailable',
   },
   profile: {

@@ -2,7 +2,7 @@ export const map = {
   start: { label: 'Départ', initial: 'D' },
   end: { label: 'Arrivée', initial: 'A' },
   notice: {
-    notDownloaded: 'Pas de carte téléchargée pour cette zone',
+    notDownloaded: 'Zone non téléchargée',
     unreachable: 'Fond de carte indisponible',
   },
   profile: {
