@@ -6,7 +6,9 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'flatbush',
   'flatqueue',
+  'kdbush',
   'standard-navigation',
+  'supercluster',
   'tinyqueue',
 ];
 

@@ -24,7 +24,7 @@ interface RouteDetailLayoutProps {
   route: RouteSummary & { bbox: Bbox };
   points: TrackPoint[];
   terrainHref: Href;
-  /** A round button in the top right corner. */
+  /** A round button in the top right corner, which otherwise holds the 3D button. */
   menuButton?: ReactNode;
   /** Under the name: badges, or the author. */
   byline: ReactNode;
@@ -45,6 +45,14 @@ export function RouteDetailLayout({
   const { t } = useTranslation('routes');
   const [scrubbedCoordinate, setScrubbedCoordinate] = useState<Coordinate | null>(null);
 
+  const terrainButton = (
+    <IconButton
+      variant="map"
+      label={t('detail.terrain')}
+      text={t('detail.terrainShort')}
+      onPress={() => router.push(terrainHref)}
+    />
+  );
   const header = (
     <>
       <View style={styles.heading}>
@@ -62,18 +70,11 @@ export function RouteDetailLayout({
       topControls={
         <MapControlRow>
           <BackButton variant="map" />
-          {menuButton}
+          {menuButton ?? terrainButton}
         </MapControlRow>
       }
       bottomControls={
-        <MapControlRow justifyContent="flex-end">
-          <IconButton
-            variant="map"
-            label={t('detail.terrain')}
-            text={t('detail.terrainShort')}
-            onPress={() => router.push(terrainHref)}
-          />
-        </MapControlRow>
+        menuButton && <MapControlRow justifyContent="flex-end">{terrainButton}</MapControlRow>
       }
       sheet={
         <MapSheet snapPoints={SNAP_POINTS} initialIndex={1} header={header} footer={footer}>

@@ -15,6 +15,8 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/tokens';
 
 const THUMBNAIL_SIZE = 96;
+const CARD_PADDING = 10;
+export const THUMBNAIL_COLUMN_WIDTH = CARD_PADDING + THUMBNAIL_SIZE;
 const SKELETON_CARD_COUNT = 4;
 
 interface RouteCardProps {
@@ -89,7 +91,7 @@ export function RouteCardSkeletons() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: CARD_PADDING },
   selected: { borderColor: colors.accent },
   body: { flex: 1, gap: 2 },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -1,4 +1,5 @@
 import { createAccount } from '@/lib/account/createAccount';
+import { createSearchPlaceService } from '@/lib/community/searchPlace';
 import { createBasemap } from '@/lib/map/basemap';
 import { createMapPosition } from '@/lib/map/mapPosition';
 import { createMediaLibrary } from '@/lib/media/mediaLibrary';
@@ -26,6 +27,7 @@ export function createUserServices(context: UserContext) {
     account: createAccount(context),
     basemap: createBasemap(context),
     mapPosition: createMapPosition(context),
+    searchPlace: createSearchPlaceService(context),
     offlineAreas: createOfflineAreas(context),
     plannerDraft: createPlannerDraftService(context),
     recorder: createRecorder(context),

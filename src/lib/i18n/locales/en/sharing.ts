@@ -19,4 +19,13 @@ export const sharing: typeof french = {
   },
   rejected:
     'This choice is not applied, because the route could not be uploaded. Its page says why.',
+  deadLink:
+    'This link was turned off, or the route was deleted. Ask the person who sent it for a new link.',
+  sharedByLink: 'shared with you',
+  guest: {
+    map: 'Map of the route',
+    export: 'Export the GPX file',
+    invitation: 'Copy this route and follow it, even without a network.',
+    signIn: 'Sign in',
+  },
 };

@@ -1,1 +1,67 @@
-export const community = {};
+export const community = {
+  nearMe: 'Autour de moi',
+  searchThisArea: 'Rechercher dans cette zone',
+  title: {
+    named: 'Autour {{place}}',
+    userPosition: 'Autour de vous',
+    mapArea: 'Dans ce secteur',
+  },
+  subtitle: 'À moins de {{radius}}, du plus proche au plus éloigné',
+  filters: {
+    sport: 'Sport',
+    allSports: 'Tous les sports',
+    distance: 'Distance',
+    climb: 'Dénivelé',
+    active: '{{name}} : {{value}}',
+    hints: { distance: 'Longueur totale du parcours', climb: 'Total des montées' },
+    unbounded: { distance: 'Toutes les distances', climb: 'Tous les dénivelés' },
+    upTo: 'Jusqu’à {{max}}',
+    atLeast: '{{min}} et plus',
+    between: '{{min}} à {{max}}',
+    apply: 'Appliquer',
+    clear: 'Effacer',
+    clearAll: 'Effacer les filtres',
+  },
+  card: {
+    showOnMap: 'Voir « {{name}} » sur la carte',
+    distance: 'à {{distance}}',
+  },
+  author: { anonymous: 'Membre de Lacet', own: 'Vous' },
+  markers: {
+    route: 'Départ de « {{name}} »',
+    cluster: 'Départs de {{routeCount}} parcours',
+  },
+  trailhead: {
+    count_one: 'Un parcours part d’ici',
+    count_other: '{{count}} parcours partent d’ici',
+    showAll: 'Tout afficher',
+  },
+  empty: {
+    title: 'Aucun parcours par ici',
+    message: 'Cherchez ailleurs, ou publiez le premier parcours du secteur.',
+    action: 'Tracer un itinéraire',
+  },
+  noMatch: {
+    title: 'Aucun parcours ne correspond',
+    message: 'Élargissez vos critères, ou cherchez ailleurs.',
+  },
+  offline: {
+    title: 'La Communauté nécessite une connexion',
+    message: 'Vos parcours et vos cartes téléchargées restent disponibles.',
+    banner: 'Hors ligne. Ces parcours s’ouvriront au retour du réseau.',
+  },
+  failed: 'Recherche impossible',
+  nextPageFailed: 'La suite n’a pas pu être chargée.',
+  detail: {
+    distanceFromPlace: 'à {{distance}} {{place}}',
+    follow: 'Suivre',
+    copy: 'Copier dans mes parcours',
+    copied: 'Copié dans vos parcours',
+    openCopy: 'Ouvrir ma copie',
+    unavailable: 'Ce parcours n’est plus public, ou il a été supprimé.',
+    offline: {
+      title: 'Ce parcours nécessite une connexion',
+      message: 'Il s’affichera dès le retour du réseau.',
+    },
+  },
+};

@@ -16,4 +16,13 @@ export const sharing = {
   },
   rejected:
     'Ce parcours n’a pas pu être envoyé : ce choix reste en attente. Sa fiche vous dit pourquoi.',
+  deadLink:
+    'Ce lien a été désactivé, ou le parcours a été supprimé. Demandez un nouveau lien à la personne qui vous l’a envoyé.',
+  sharedByLink: 'partagé avec vous',
+  guest: {
+    map: 'Carte du parcours',
+    export: 'Exporter le fichier GPX',
+    invitation: 'Copiez ce parcours et suivez-le, même sans réseau.',
+    signIn: 'Se connecter',
+  },
 };

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RouteSkeletonScreen } from '@/components/routeDetail/RouteSkeletonScreen';
+import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailableScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ApiError } from '@/lib/api/errors';
+import {
+  usePublicRoute,
+  type PublicRoute,
+  type PublicRouteParams,
+} from '@/lib/community/usePublicRoute';
+import { useIsOnline } from '@/lib/network/useIsOnline';
+
+interface PublicRouteLoaderProps {
+  params: PublicRouteParams;
+  /** Follows "Route not available". */
+  unavailableMessage: string;
+  children: (route: PublicRoute) => ReactNode;
+}
+
+function isClientError(error: unknown): boolean {
+  return (
+    error instanceof ApiError && error.status !== null && error.status >= 400 && error.status < 500
+  );
+}
+
+/** Renders `children` with the route, or the screen that says why it cannot. Works signed out. */
+export function PublicRouteLoader({
+  params,
+  unavailableMessage,
+  children,
+}: PublicRouteLoaderProps) {
+  const { t } = useTranslation('community');
+  const isOnline = useIsOnline();
+  const { data: route, error, isFetching, refetch } = usePublicRoute(params);
+
+  if (isClientError(error)) return <RouteUnavailableScreen message={unavailableMessage} />;
+  if (route) return children(route);
+  if (isOnline && (isFetching || !error)) return <RouteSkeletonScreen />;
+  return (
+    <Screen header={<ScreenHeader hasBackButton />}>
+      {isOnline ? (
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      ) : (
+        <EmptyState
+          icon="cloud-offline"
+          title={t('detail.offline.title')}
+          message={t('detail.offline.message')}
+        />
+      )}
+    </Screen>
+  );
+}
