@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DescribedLabel } from '@/components/ui/DescribedLabel';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/lib/theme/tokens';
 
 const TOPIC_ICONS = {
@@ -29,12 +29,7 @@ export function PrivacyTopics({ topics }: { topics: (keyof typeof TOPIC_ICONS)[]
       {topics.map((topic) => (
         <View key={topic} accessible style={styles.topic}>
           <Icon name={TOPIC_ICONS[topic]} color="textSecondary" />
-          <View style={styles.texts}>
-            <Text variant="bodyStrong">{t(`${topic}.title`)}</Text>
-            <Text variant="secondary" color="textSecondary">
-              {t(`${topic}.text`)}
-            </Text>
-          </View>
+          <DescribedLabel label={t(`${topic}.title`)} description={t(`${topic}.text`)} />
         </View>
       ))}
     </ListGroup>
@@ -43,5 +38,4 @@ export function PrivacyTopics({ topics }: { topics: (keyof typeof TOPIC_ICONS)[]
 
 const styles = StyleSheet.create({
   topic: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: 2 },
 });

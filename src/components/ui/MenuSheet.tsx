@@ -4,7 +4,7 @@ import { ListRow } from './ListRow';
 import { ModalSheet } from './ModalSheet';
 import type { SheetHeaderProps } from './SheetHeader';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   description?: string;
   icon: IconName;

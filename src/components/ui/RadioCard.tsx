@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 
+import { DescribedLabel } from './DescribedLabel';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface RadioCardProps {
@@ -29,16 +29,7 @@ export function RadioCard({ label, description, icon, isSelected, onPress }: Rad
       style={[styles.card, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} color={color} />}
-      <View style={styles.texts}>
-        <Text variant="title" color={color}>
-          {label}
-        </Text>
-        {description !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <DescribedLabel label={label} description={description} variant="title" color={color} />
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={24}
@@ -61,5 +52,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  texts: { flex: 1 },
 }));

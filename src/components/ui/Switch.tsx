@@ -5,7 +5,7 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { durationsMs, radii, sizes, spacing } from '@/lib/theme/tokens';
 import type { ThemeColor } from '@/lib/theme/useColor';
 
-import { Text } from './Text';
+import { DescribedLabel } from './DescribedLabel';
 import { Touchable } from './Touchable';
 
 const TRACK_WIDTH = 48;
@@ -40,16 +40,7 @@ export function Switch({ label, description, value, onChange, labelColor, style 
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={labelColor}>
-          {label}
-        </Text>
-        {description !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <DescribedLabel label={label} description={description} color={labelColor} />
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
@@ -64,7 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,

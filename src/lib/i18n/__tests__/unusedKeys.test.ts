@@ -11,11 +11,12 @@ const SOURCE_DIRECTORY = join(__dirname, '../../..');
 
 interface SourceStrings {
   literals: Set<string>;
-  /** One per template such as `sports.${sport}`, where a substitution matches any text. */
+  /** One per template such as `sports.${sport}`, and per subtree read with `returnObjects`. */
   keyPatterns: RegExp[];
 }
 
 function collectStrings(path: string): SourceStrings {
+  const sourceFile = ts.createSourceFile(path, readFileSync(path, 'utf8'), ts.ScriptTarget.Latest);
   const strings: SourceStrings = { literals: new Set(), keyPatterns: [] };
 
   function visitNode(node: ts.Node) {
@@ -31,10 +32,20 @@ function collectStrings(path: string): SourceStrings {
         );
       }
     }
+    if (ts.isCallExpression(node)) {
+      const [key, options] = node.arguments;
+      if (
+        key &&
+        ts.isStringLiteral(key) &&
+        options?.getText(sourceFile).includes('returnObjects')
+      ) {
+        strings.keyPatterns.push(new RegExp(`^${key.text}\\.`));
+      }
+    }
     node.forEachChild(visitNode);
   }
 
-  visitNode(ts.createSourceFile(path, readFileSync(path, 'utf8'), ts.ScriptTarget.Latest));
+  visitNode(sourceFile);
   return strings;
 }
 
