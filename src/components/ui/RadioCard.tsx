@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 
