@@ -21,6 +21,7 @@ import { createFakeOfflinePacks } from './fakeOfflinePacks';
 import { FakeSocialSignIn } from './FakeSocialSignIn';
 import { InMemoryFiles } from './InMemoryFiles';
 import { InMemoryKeyValueStorage } from './InMemoryKeyValueStorage';
+import { createFakeTerrain } from './createFakeTerrain';
 
 export const TEST_CONFIG: AppConfig = {
   apiUrl: 'https://api.lacet.test',
@@ -46,6 +47,7 @@ export type FakePlatform = ReturnType<typeof createFakePlatform>;
 
 /** One phone. Creating services again on the same platform simulates a restart of the app. */
 export function createFakePlatform(fakeApi = createFakeApi()) {
+  const terrain = createFakeTerrain();
   const platform = {
     appLifecycle: new FakeAppLifecycle(),
     backButton: new FakeBackButton(),
@@ -62,6 +64,7 @@ export function createFakePlatform(fakeApi = createFakeApi()) {
     shareSheet: new FakeShareSheet(),
     socialSignIn: new FakeSocialSignIn(),
     systemSettings: new FakeSystemSettings(),
+    TerrainView: terrain.TerrainView,
     tokenStorage: new InMemoryTokenStorage(),
     uploader: fakeUploader,
   } satisfies Platform;
@@ -71,5 +74,5 @@ export function createFakePlatform(fakeApi = createFakeApi()) {
     platform.connectivity.setOnline(isOnline);
   }
 
-  return { ...platform, fakeApi, setOnline };
+  return { ...platform, fakeApi, setOnline, terrain };
 }

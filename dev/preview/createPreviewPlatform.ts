@@ -19,6 +19,7 @@ import { previewMap } from './map/previewMap';
 import { simulatedNotifications } from './notifications/simulatedNotifications';
 import { previewOfflinePacks } from './offlinePacks/previewOfflinePacks';
 import { createPreviewSocialSignIn } from './socialSignIn/createPreviewSocialSignIn';
+import { PreviewTerrainView } from './terrain/PreviewTerrainView';
 
 export function createPreviewPlatform(): Platform {
   return {
@@ -38,6 +39,7 @@ export function createPreviewPlatform(): Platform {
     shareSheet: previewShareSheet,
     socialSignIn: createPreviewSocialSignIn(),
     systemSettings: previewSystemSettings,
+    TerrainView: PreviewTerrainView,
     tokenStorage: previewTokenStorage,
     uploader: previewUploader,
   };

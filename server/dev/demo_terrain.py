@@ -1,5 +1,6 @@
 """Terrarium-encoded elevation tiles of the demo region, for the preview's 3D view."""
 
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache, lru_cache
 from io import BytesIO
 from typing import TYPE_CHECKING
@@ -23,15 +24,18 @@ TERRARIUM_OFFSET_M = 32_768
 
 blueprint = Blueprint("demo_terrain", __name__)
 
+# Under gevent, pyproj frees its context when the greenlet that created it ends, and the next
+# request then crashes the process. This executor's single worker outlives the requests.
+_render_executor = ThreadPoolExecutor(max_workers=1)
+
 
 @blueprint.get("/dev/terrain/<int:z>/<int:x>/<int:y>.png")
 def get_terrain_tile(z: int, x: int, y: int) -> Response:
     index = TileIndex(z, x, y)
     if not index.is_valid:
         abort(404)
-    return Response(
-        _render_tile(index), mimetype="image/png", headers={"Cache-Control": "max-age=86400"}
-    )
+    content = _render_executor.submit(_render_tile, index).result()
+    return Response(content, mimetype="image/png", headers={"Cache-Control": "max-age=86400"})
 
 
 @lru_cache(maxsize=256)

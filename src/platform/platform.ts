@@ -18,6 +18,7 @@ import type { MapAdapter } from './map';
 import type { NotificationsAdapter } from './notifications';
 import type { OfflinePacks } from './offlinePacks';
 import type { SocialSignIn } from './socialSignIn';
+import type { TerrainViewProps } from './terrain';
 
 /** The device, as each entry point hands it to `createServices`. */
 export interface Platform {
@@ -36,6 +37,8 @@ export interface Platform {
   shareSheet: ShareSheet;
   socialSignIn: SocialSignIn;
   systemSettings: SystemSettings;
+  /** Null when the build has no 3D provider. */
+  TerrainView: ComponentType<TerrainViewProps> | null;
   tokenStorage: TokenStorage;
   uploader: Uploader;
 }

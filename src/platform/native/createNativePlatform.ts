@@ -19,6 +19,7 @@ import { createNativeNotifications } from './createNativeNotifications';
 import { nativeOfflinePacks } from './nativeOfflinePacks';
 import { createNativeSocialSignIn } from './createNativeSocialSignIn';
 import type { AppConfig } from '@/platform/config';
+import { createNativeTerrainView } from './createNativeTerrainView';
 
 export function createNativePlatform(config: AppConfig): Platform {
   return {
@@ -38,6 +39,7 @@ export function createNativePlatform(config: AppConfig): Platform {
     shareSheet: nativeShareSheet,
     socialSignIn: createNativeSocialSignIn(config),
     systemSettings: nativeSystemSettings,
+    TerrainView: createNativeTerrainView(config),
     tokenStorage: nativeTokenStorage,
     uploader: nativeUploader,
   };

@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { OwnRouteDetail } from '@/components/routeDetail/OwnRouteDetail';
+import { RouteErrorScreen } from '@/components/routeDetail/RouteErrorScreen';
 import { RouteSkeletonScreen } from '@/components/routeDetail/RouteSkeletonScreen';
 import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailableScreen';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useRoute } from '@/lib/routes/useRoute';
 import { useRouteTrack } from '@/lib/routes/useRouteTrack';
 
@@ -15,13 +13,7 @@ export default function RouteDetailScreen() {
   const { data: track, error, refetch } = useRouteTrack(id);
 
   if (!route) return <RouteUnavailableScreen />;
-  if (error) {
-    return (
-      <Screen header={<ScreenHeader hasBackButton title={route.name} />}>
-        <ErrorState error={error} onRetry={() => void refetch()} />
-      </Screen>
-    );
-  }
+  if (error) return <RouteErrorScreen error={error} onRetry={() => void refetch()} />;
   if (!track) return <RouteSkeletonScreen />;
   return <OwnRouteDetail route={route} points={track.points} />;
 }

@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { RouteErrorScreen } from '@/components/routeDetail/RouteErrorScreen';
+import { RouteSkeletonScreen } from '@/components/routeDetail/RouteSkeletonScreen';
+import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailableScreen';
+import { TerrainFlyThrough } from '@/components/terrain/TerrainFlyThrough';
+import { TerrainNotice } from '@/components/terrain/TerrainNotice';
+import { useIsOnline } from '@/lib/network/useIsOnline';
+import { useRouteSource, type RouteSourceParams } from '@/lib/routes/useRouteSource';
+import { useServices } from '@/lib/services/context';
+
+export default function TerrainScreen() {
+  const { TerrainView } = useServices().platform;
+  const source = useRouteSource(useLocalSearchParams<RouteSourceParams>());
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (!isOnline) return <TerrainNotice reason="offline" />;
+  if (!TerrainView) return <TerrainNotice reason="unsupported" />;
+  if (hasFailed) return <TerrainNotice reason="failed" onRetry={() => setHasFailed(false)} />;
+  if (source.status === 'none') return <RouteUnavailableScreen />;
+  if (source.status === 'loading') return <RouteSkeletonScreen />;
+  if (source.status === 'failed')
+    return <RouteErrorScreen error={source.error} onRetry={source.retry} />;
+  return (
+    <TerrainFlyThrough
+      TerrainView={TerrainView}
+      name={source.route.name}
+      points={source.track.points}
+      onError={() => setHasFailed(true)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { computeDistanceM } from '@/lib/geo/distance';
+import { createTestContext } from '@test/createTestContext';
+import { renderApp } from '@test/renderApp';
+import { buildNewRoute, buildTrack } from '@test/routeBuilders';
+import { buildStraightTrack } from '@test/trackBuilders';
+
+jest.useFakeTimers();
+
+async function openTerrain() {
+  const context = await createTestContext();
+  const track = buildTrack(buildStraightTrack({ distanceM: 4000, climbM: 400 }));
+  const route = await context.routes.createRoute(buildNewRoute({ track }));
+  await renderApp({ context, url: `/terrain?routeId=${route.id}` });
+  await screen.findByText('Chargement du relief…');
+  return { ...context.platform, route };
+}
+
+describe('3D view', () => {
+  it('moves the marker with the slider', async () => {
+    const { terrain, route } = await openTerrain();
+    act(terrain.getProps().onReady);
+
+    fireEvent(screen.getByLabelText('Position sur le parcours'), 'valueChange', 0.25);
+
+    expect(computeDistanceM(route.start, terrain.getProps().pose.marker)).toBeCloseTo(1000, 0);
+  });
+
+  it('plays to the end of the route and stops', async () => {
+    const { terrain } = await openTerrain();
+    act(terrain.getProps().onReady);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Survoler le parcours' }));
+    await act(async () => jest.advanceTimersByTime(46_000));
+
+    expect(screen.getByLabelText('Distance 4,0 km')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Survoler le parcours' })).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection when offline', async () => {
+    const { setOnline } = await openTerrain();
+
+    act(() => setOnline(false));
+
+    expect(await screen.findByText('La 3D nécessite une connexion')).toBeOnTheScreen();
+  });
+
+  it('offers a retry when loading times out', async () => {
+    await openTerrain();
+
+    await act(async () => jest.advanceTimersByTime(46_000));
+
+    expect(screen.getByRole('button', { name: 'Réessayer' })).toBeOnTheScreen();
+  });
+});
