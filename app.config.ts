@@ -16,13 +16,15 @@ const OPENABLE_MIME_TYPES = [
 ];
 // The 32-character token alone: the photos and the GPX file under it belong to the browser.
 const SHARE_LINK_PATTERN = `/s/${'.'.repeat(32)}`;
+const STORE_BUILD_VARIABLES = ['LACET_API_URL', 'LACET_OPERATOR_NAME', 'LACET_OPERATOR_EMAIL'];
 
 const apiUrl = process.env.LACET_API_URL ? new URL(process.env.LACET_API_URL) : undefined;
 const shareLinkHosts = apiUrl?.protocol === 'https:' ? [apiUrl.hostname] : [];
 const googleIosClientId = process.env.LACET_GOOGLE_IOS_CLIENT_ID;
 
-if (process.env.EAS_BUILD_PROFILE === 'production' && !apiUrl) {
-  throw new Error('LACET_API_URL must be set for the production build profile');
+const missingVariables = STORE_BUILD_VARIABLES.filter((name) => !(name in process.env));
+if (process.env.EAS_BUILD_PROFILE === 'production' && missingVariables.length > 0) {
+  throw new Error(`The production build profile requires ${missingVariables.join(', ')}`);
 }
 
 const plugins: ExpoConfig['plugins'] = [
