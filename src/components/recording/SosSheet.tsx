@@ -73,11 +73,7 @@ function PositionCard({ fix }: { fix: LocationFix }) {
   return (
     <View style={styles.card}>
       <Stat size="large" label={t('sos.decimal')} value={formatDecimalDegrees(fix)} />
-      <Stat
-        size="small"
-        label={t('sos.sexagesimal')}
-        value={formatSexagesimal(fix, t('sos.hemispheres', { returnObjects: true }))}
-      />
+      <Stat size="small" label={t('sos.sexagesimal')} value={formatSexagesimal(fix, t)} />
       <StatRow hasEqualColumns>
         <Stat
           size="small"

@@ -28,7 +28,7 @@ export function useSosActions(fix: LocationFix | null) {
     return t('sos.positionMessage', {
       time: formatTimeOfDay(fix.timestampMs),
       decimal: formatDecimalDegrees(fix),
-      sexagesimal: formatSexagesimal(fix, t('sos.hemispheres', { returnObjects: true })),
+      sexagesimal: formatSexagesimal(fix, t),
       altitude: formatElevation(fix.altitudeM).text,
       accuracy: formatAccuracy(fix.accuracyM),
     });

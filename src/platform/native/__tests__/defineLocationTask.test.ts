@@ -15,6 +15,12 @@ import { createNativeNotifications } from '../createNativeNotifications';
 import { defineLocationTask } from '../defineLocationTask';
 import { nativeLocation } from '../nativeLocation';
 
+// `expo` is loaded before the native mocks, and jest-expo's defaults impersonate Expo Go.
+jest.mock('expo', () => ({
+  ...jest.requireActual<object>('expo'),
+  isRunningInExpoGo: () => false,
+}));
+
 /** What the phone's entry point does in a new process. Nothing is loaded and no UI is mounted. */
 function launchHeadless(platform: FakePlatform) {
   const nativePlatform = {
