@@ -42,7 +42,12 @@ export function MapScreen({
   const [bottomHeight, handleBottomLayout] = useLayoutHeight();
   const [scaleHeight, handleScaleLayout] = useLayoutHeight();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [framedSheetHeight, setFramedSheetHeight] = useState(0);
   const animatedPosition = useSharedValue(screenHeight);
+
+  // A sheet that covers the whole map leaves the camera as it was.
+  const hasRoomAboveSheet = topHeight + bottomHeight + sheetHeight <= screenHeight;
+  if (hasRoomAboveSheet && framedSheetHeight !== sheetHeight) setFramedSheetHeight(sheetHeight);
 
   const sheetBinding = useMemo(
     () => ({ animatedPosition, onHeightChange: setSheetHeight }),
@@ -50,21 +55,27 @@ export function MapScreen({
   );
   const frameInsets = useMemo(
     () => ({
-      insets: { top: topHeight, bottom: sheetHeight + bottomHeight, horizontal: 0 },
+      insets: { top: topHeight, bottom: framedSheetHeight + bottomHeight, horizontal: 0 },
       columnInsets: hasCornerControlsOnly
         ? {
             top: statusBarHeight,
-            bottom: sheetHeight + scaleHeight,
+            bottom: framedSheetHeight + scaleHeight,
             horizontal: CORNER_CONTROL_WIDTH,
           }
         : undefined,
     }),
-    [topHeight, bottomHeight, scaleHeight, sheetHeight, statusBarHeight, hasCornerControlsOnly],
+    [
+      topHeight,
+      bottomHeight,
+      scaleHeight,
+      framedSheetHeight,
+      statusBarHeight,
+      hasCornerControlsOnly,
+    ],
   );
   const aboveSheetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: animatedPosition.get() }],
   }));
-  const hasRoomAboveSheet = topHeight + bottomHeight + sheetHeight <= screenHeight;
 
   const overlay = (
     <>

@@ -13,6 +13,7 @@ import { useUserServices } from '@/lib/services/context';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { durationsMs, mapColors, radii } from '@/lib/theme/tokens';
 
+const LINE_WIDTH_RATIO = 0.023;
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 interface RouteThumbnailProps {
@@ -31,6 +32,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({
     () => computeThumbnailLayout(decodePolyline(previewPolyline), size),
     [previewPolyline, size],
   );
+  const lineWidth = size * LINE_WIDTH_RATIO;
 
   return (
     <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
@@ -38,8 +40,8 @@ export const RouteThumbnail = memo(function RouteThumbnail({
         <TileImage key={`${tile.z}/${tile.x}/${tile.y}`} tile={tile} frame={frame} />
       ))}
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Path d={path} stroke={mapColors.casing} strokeWidth={4} {...LINE_PROPS} />
-        <Path d={path} stroke={mapColors.route} strokeWidth={2.2} {...LINE_PROPS} />
+        <Path d={path} stroke={mapColors.casing} strokeWidth={lineWidth + 1.6} {...LINE_PROPS} />
+        <Path d={path} stroke={mapColors.route} strokeWidth={lineWidth} {...LINE_PROPS} />
       </Svg>
     </View>
   );

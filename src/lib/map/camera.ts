@@ -19,7 +19,7 @@ const MAX_FIT_ZOOM = 15;
 const WORLD_SIZE_AT_ZOOM_0_PT = 512;
 /** Leaves room for a marker on the edge of a fitted bbox. */
 const FIT_MARGIN_PT = 18;
-/** Stops a fully expanded sheet from zooming a fitted bbox out to nothing. */
+/** Stops a tall sheet from zooming a fitted bbox out to nothing. */
 const MIN_UNOBSCURED_SIZE_PT = 96;
 
 /** Distances in points from the view's edges to a part that no control or sheet covers. */

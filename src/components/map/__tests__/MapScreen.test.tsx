@@ -48,6 +48,15 @@ describe('camera', () => {
     expect(getOriginY()).toBeLessThan(SCREEN_SIZE.height - 500);
   });
 
+  it('keeps the camera under a sheet that covers the whole map', async () => {
+    const { rerender } = await renderAsScreen(<RouteMap />);
+    const camera = getMapCamera();
+
+    rerender(<RouteMap sheetHeight={SCREEN_SIZE.height + 1} />);
+
+    expect(getMapCamera()).toEqual(camera);
+  });
+
   it('does not shift the map after the user has pressed it', async () => {
     const { rerender } = await renderAsScreen(<RouteMap onPress={jest.fn()} />);
     const camera = getMapCamera();

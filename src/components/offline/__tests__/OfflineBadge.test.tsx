@@ -18,7 +18,7 @@ async function renderBadge(area: OfflineArea, points = buildStraightTrack()) {
 it('marks a route that a ready area covers', async () => {
   await renderBadge(buildArea());
 
-  expect(screen.getByText('Carte hors ligne')).toBeOnTheScreen();
+  expect(await screen.findByText('Carte hors ligne')).toBeOnTheScreen();
 });
 
 it('does not mark a route that was extended beyond its area', async () => {
@@ -36,5 +36,5 @@ it('does not mark a route whose download failed', async () => {
 it('shows the progress of a download', async () => {
   await renderBadge(buildArea({ progress: 0.63 }, { state: 'downloading' }));
 
-  expect(screen.getByText('Carte : 63 %')).toBeOnTheScreen();
+  expect(await screen.findByText('Carte : 63 %')).toBeOnTheScreen();
 });
