@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ElevationProfile } from '@/components/elevation/ElevationProfile';
 import { MapSheet } from '@/components/map/MapSheet';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Stat, StatRow } from '@/components/ui/Stat';
+import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import { useFormatter } from '@/lib/format/useFormatter';
 import type { Planner } from '@/lib/planner/planner';
 import { usePlanStats } from '@/lib/planner/usePlanStats';
@@ -15,7 +15,6 @@ import { PlanActions } from './PlanActions';
 import { PlannerHint } from './PlannerHint';
 
 const SNAP_POINTS = ['header', 'content'] as const;
-const SHORT_SCREEN_HEIGHT = 720;
 const PROFILE_HEIGHTS = { regular: 92, short: 64 };
 
 interface PlannerSheetProps {
@@ -28,7 +27,7 @@ export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps)
   const { t } = useTranslation(['planner', 'common']);
   const { formatDistance, formatDuration, formatElevation, formatNumber } = useFormatter();
   const stats = usePlanStats(planner);
-  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const profileHeight = isShortScreen ? PROFILE_HEIGHTS.short : PROFILE_HEIGHTS.regular;
 
   const header = (

@@ -57,16 +57,6 @@ describe('PlaceSearch', () => {
     expect(await screen.findByText('Aucun lieu trouvé')).toBeOnTheScreen();
   });
 
-  it('retries a failed search', async () => {
-    const { fakeApi } = await renderSearch();
-    fakeApi.failNextRequest('GET /places', 'service_unavailable');
-    enterQuery('lac');
-
-    await pressControl('Réessayer');
-
-    expect(await screen.findByText('Lac Noir')).toBeOnTheScreen();
-  });
-
   it('says that it needs a connection while offline', async () => {
     await renderSearch({ isOnline: false });
 

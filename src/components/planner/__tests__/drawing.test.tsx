@@ -219,6 +219,17 @@ describe('finding where to draw', () => {
     expectWaypointCount(3);
   });
 
+  it('retries a failed search', async () => {
+    const { fakeApi } = await openPlanner();
+    fakeApi.failNextRequest('GET /places', 'service_unavailable');
+    await pressControl('Rechercher un lieu');
+    fireEvent.changeText(screen.getByLabelText('Rechercher un lieu'), 'lac');
+
+    await pressControl('Réessayer');
+
+    expect(await screen.findByText('Lac Noir')).toBeOnTheScreen();
+  });
+
   it('adds a search result to the plan', async () => {
     await openPlanner();
     await drawRoute([SOUTH_WEST]);

@@ -76,6 +76,18 @@ describe('saving', () => {
     ]);
   });
 
+  it('returns to the Route Detail that opened it instead of stacking another', async () => {
+    const context = await createTestContext();
+    const { id } = await context.routes.createRoute(buildNewRoute());
+    await renderApp({ url: `/routes/${id}`, context });
+    await pressControl('Modifier');
+    await saveRoute();
+
+    await pressControl('Retour');
+
+    expect(await screen.findByRole('heading', { name: 'Mes parcours' })).toBeOnTheScreen();
+  });
+
   it('turns an activity into a new planned route with privacy trim', async () => {
     const { routes, routeId } = await openOwnRoute({ kind: 'recorded' });
     await pressControl('Aller-retour');
