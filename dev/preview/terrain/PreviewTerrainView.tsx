@@ -43,5 +43,5 @@ export function PreviewTerrainView({ scene, pose, onReady }: TerrainViewProps) {
     });
   }, [pose]);
 
-  return <div ref={containerRef} style={CONTAINER_STYLE} />;
+  return <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />;
 }

@@ -1,7 +1,12 @@
-import { Map as MapLibreMap, type CameraOptions, type StyleSpecification } from 'maplibre-gl';
+import {
+  LngLatBounds,
+  Map as MapLibreMap,
+  type CameraOptions,
+  type StyleSpecification,
+} from 'maplibre-gl';
 
 import { getMetersPerPoint } from '@/lib/map/camera';
-import { buildMapStyle } from '@/lib/map/mapStyle';
+import { MAX_TILE_ZOOM, TILE_SIZE_PT } from '@/lib/map/tiles';
 import { mapColors } from '@/lib/theme/tokens';
 import type { TerrainCamera, TerrainScene } from '@/platform/terrain';
 
@@ -10,17 +15,30 @@ import { previewConfig } from '../previewConfig';
 
 /** With maplibre-gl's default field of view, the camera is 1.5 view heights from its target. */
 const RANGE_IN_VIEW_HEIGHTS = 1.5;
+const HAZE_COLOR = '#BFDBF3';
+const DEMO_REGION_BOUNDS: [west: number, south: number, east: number, north: number] = [
+  6.03, 45.155, 6.19, 45.27,
+];
 const LINE_LAYER = { type: 'line', source: 'route', layout: { 'line-join': 'round' } } as const;
 
 function buildTerrainStyle({ segments, lineColor }: TerrainScene): StyleSpecification {
   const { apiUrl } = previewConfig;
-  const { sources, layers } = buildMapStyle(`${apiUrl}/tiles/{z}/{x}/{y}`);
   const coordinates = segments.map((segment) => segment.map(({ lat, lon }) => [lon, lat]));
+  const isInDemoRegion = segments
+    .flat()
+    .some((point) => new LngLatBounds(DEMO_REGION_BOUNDS).contains(point));
 
   return {
     version: 8,
     sources: {
-      ...sources,
+      topo: {
+        type: 'raster',
+        tiles: [`${apiUrl}/tiles/{z}/{x}/{y}`],
+        tileSize: TILE_SIZE_PT,
+        maxzoom: MAX_TILE_ZOOM,
+        // Past the demo region's edge, the haze shows instead of placeholder tiles.
+        ...(isInDemoRegion && { bounds: DEMO_REGION_BOUNDS }),
+      },
       terrain: {
         type: 'raster-dem',
         encoding: 'terrarium',
@@ -31,9 +49,10 @@ function buildTerrainStyle({ segments, lineColor }: TerrainScene): StyleSpecific
       route: { type: 'geojson', data: { type: 'MultiLineString', coordinates } },
     },
     terrain: { source: 'terrain' },
-    sky: { 'sky-color': '#5E9DDA', 'horizon-color': '#E4EFF8', 'fog-color': '#E4EFF8' },
+    sky: { 'sky-color': '#5E9DDA', 'horizon-color': HAZE_COLOR, 'fog-color': HAZE_COLOR },
     layers: [
-      ...layers,
+      { id: 'haze', type: 'background', paint: { 'background-color': HAZE_COLOR } },
+      { id: 'topo', type: 'raster', source: 'topo' },
       { ...LINE_LAYER, id: 'casing', paint: { 'line-color': mapColors.casing, 'line-width': 8 } },
       { ...LINE_LAYER, id: 'route', paint: { 'line-color': lineColor, 'line-width': 5 } },
     ],

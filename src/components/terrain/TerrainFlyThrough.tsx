@@ -19,7 +19,7 @@ import { FlyThroughPanel, PANEL_OVERLAP } from './FlyThroughPanel';
 
 const LOAD_TIMEOUT_MS = 45_000;
 const MAX_DRAWN_POINT_COUNT = 3_000;
-const HEADER_SCRIM_COLORS = ['#14304DCC', '#14304D99', '#14304D00'] as const;
+const HEADER_SCRIM_COLORS = ['#1B4C86CC', '#1B4C8699', '#1B4C8600'] as const;
 
 interface TerrainFlyThroughProps {
   TerrainView: ComponentType<TerrainViewProps>;

@@ -5,9 +5,9 @@ import { getPointAtDistance, interpolatePoint } from '@/lib/geo/interpolation';
 import type { TrackPoint } from '@/lib/routes/types';
 import type { TerrainCamera } from '@/platform/terrain';
 
-const OVERVIEW_TILT_DEG = 70;
+const OVERVIEW_TILT_DEG = 66;
 /** Fits the diagonal of the route's bounds within the width of a portrait screen. */
-const OVERVIEW_RANGE_IN_DIAGONALS = 2.2;
+const OVERVIEW_RANGE_IN_DIAGONALS = 2.5;
 const FOLLOW_TILT_DEG = 60;
 const MIN_RANGE_M = 3_000;
 /** The heading spans this much track each side of the marker, so switchbacks don't swing it. */
