@@ -87,8 +87,9 @@ export function createServices(platform: Platform, config: AppConfig): Services 
     const { userServices } = userScope.getState();
     if (!userServices) return;
     userScope.setState({ userServices: null });
-    await userServices.lifecycle.close();
+    // Before the signed-out screens render, or it would also cancel the queries that they start.
     core.queryClient.clear();
+    await userServices.lifecycle.close();
     if (reason === 'accountDeleted') {
       await userServices.lifecycle.erase();
       await userServices.storage.eraseAll();
