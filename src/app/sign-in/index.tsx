@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 
@@ -16,6 +16,7 @@ import { radii, spacing } from '@/lib/theme/tokens';
 export default function SignInScreen() {
   const styles = useStyles();
   const router = useRouter();
+  const { from } = useLocalSearchParams<{ from?: 'link' }>();
   const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
 
@@ -23,7 +24,7 @@ export default function SignInScreen() {
     <KeyboardSafeView style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <FormScrollView>
-        <SignInHero />
+        <SignInHero hasBackButton={from === 'link'} />
         <View style={[styles.panel, { paddingBottom }]}>
           <SignOutNotice />
           <EmailForm

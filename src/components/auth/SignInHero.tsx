@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BackButton } from '@/components/ui/BackButton';
 import { Text } from '@/components/ui/Text';
 import { fontFamilies, radii, spacing } from '@/lib/theme/tokens';
 
@@ -17,7 +18,7 @@ const SKY_COLORS = ['#255A9E', '#3F73B0', '#3F73B000'] as const;
 const HERO_POSITION = { top: '20%', left: '50%' };
 const LOGO_SIZE = 40;
 
-export function SignInHero() {
+export function SignInHero({ hasBackButton }: { hasBackButton: boolean }) {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
 
@@ -35,6 +36,7 @@ export function SignInHero() {
         style={[styles.sky, { paddingTop: insets.top + spacing.sm }]}
       >
         <View style={styles.brand}>
+          {hasBackButton && <BackButton />}
           <Image aria-hidden source={logoImage} style={styles.logo} />
           <Text role="heading" variant="pageTitle" color="onAccent" style={styles.name}>
             {t('common:appName')}

@@ -20,20 +20,29 @@ export function AuthorLine({
 }: AuthorLineProps) {
   const { t } = useTranslation('community');
   const source = useImageSource(author.photoPath);
-  const textProps = { variant: isCompact ? 'caption' : 'secondary', color: 'textCaption' } as const;
+  const textProps = {
+    variant: isCompact ? 'caption' : 'secondary',
+    color: 'textCaption',
+    numberOfLines: 1,
+  } as const;
 
   return (
     <View style={styles.row}>
       <Avatar displayName={author.displayName} source={source} size={isCompact ? 22 : 26} />
-      <Text {...textProps} numberOfLines={1} style={styles.name}>
+      <Text {...textProps} style={styles.name}>
         {isOwn ? t('author.own') : (author.displayName ?? t('author.anonymous'))}
       </Text>
-      {caption !== undefined && <Text {...textProps}>· {caption}</Text>}
+      {caption !== undefined && (
+        <Text {...textProps} style={styles.caption}>
+          · {caption}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   name: { flexShrink: 1, marginLeft: 3 },
+  caption: { flexShrink: 0, maxWidth: '60%' },
 });

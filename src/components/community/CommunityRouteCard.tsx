@@ -7,13 +7,13 @@ import { RouteCard, THUMBNAIL_COLUMN_WIDTH } from '@/components/routes/RouteCard
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CommunityRoute } from '@/lib/community/communityApi';
+import { useFormatter } from '@/lib/format/useFormatter';
 import { getEffortLevel } from '@/lib/routes/effort';
 import { useRoute } from '@/lib/routes/useRoute';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii } from '@/lib/theme/tokens';
 
 import { AuthorLine } from './AuthorLine';
-import { useFormatter } from '@/lib/format/useFormatter';
 
 interface CommunityRouteCardProps {
   route: CommunityRoute;

@@ -30,6 +30,7 @@ export function FilterChips({ filters, onOpen }: FilterChipsProps) {
           key={name}
           name={name}
           value={formatRange(name, filters[name])}
+          icon={name === 'climb' ? 'trending-up' : undefined}
           onOpen={onOpen}
         />
       ))}
@@ -41,6 +42,7 @@ interface FilterChipProps extends Pick<FilterChipsProps, 'onOpen'> {
   name: keyof SearchFilters;
   /** Null while the filter is inactive. */
   value: string | null;
+  /** Shown beside `value`. */
   icon?: IconName;
 }
 
@@ -52,7 +54,7 @@ function FilterChip({ name, value, icon, onOpen }: FilterChipProps) {
     <Chip
       label={value ?? title}
       aria-label={value === null ? title : t('filters.active', { name: title, value })}
-      icon={icon}
+      icon={value === null ? undefined : icon}
       trailingIcon="chevron-down"
       isSelected={value !== null}
       onPress={() => onOpen(name)}

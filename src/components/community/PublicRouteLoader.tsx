@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RouteErrorScreen } from '@/components/routeDetail/RouteErrorScreen';
 import { RouteSkeletonScreen } from '@/components/routeDetail/RouteSkeletonScreen';
 import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailableScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ApiError } from '@/lib/api/errors';
@@ -34,24 +34,26 @@ export function PublicRouteLoader({
   unavailableMessage,
   children,
 }: PublicRouteLoaderProps) {
-  const { t } = useTranslation('community');
   const isOnline = useIsOnline();
   const { data: route, error, isFetching, refetch } = usePublicRoute(params);
 
   if (isClientError(error)) return <RouteUnavailableScreen message={unavailableMessage} />;
   if (route) return children(route);
-  if (isOnline && (isFetching || !error)) return <RouteSkeletonScreen />;
+  if (!isOnline) return <OfflineScreen />;
+  if (isFetching || !error) return <RouteSkeletonScreen />;
+  return <RouteErrorScreen error={error} onRetry={() => void refetch()} />;
+}
+
+function OfflineScreen() {
+  const { t } = useTranslation('community');
+
   return (
     <Screen header={<ScreenHeader hasBackButton />}>
-      {isOnline ? (
-        <ErrorState error={error} onRetry={() => void refetch()} />
-      ) : (
-        <EmptyState
-          icon="cloud-offline"
-          title={t('detail.offline.title')}
-          message={t('detail.offline.message')}
-        />
-      )}
+      <EmptyState
+        icon="cloud-offline"
+        title={t('detail.offline.title')}
+        message={t('detail.offline.message')}
+      />
     </Screen>
   );
 }

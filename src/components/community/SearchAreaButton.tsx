@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCameraController } from '@/components/map/cameraContext';
 import { MapControlRow } from '@/components/map/MapControlRow';
-import { mapPillStyle } from '@/components/planner/mapPillStyle';
+import { mapPillStyle } from '@/components/map/mapPillStyle';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

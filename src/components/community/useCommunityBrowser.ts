@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState, type RefObject } from 'react';
 
 import type { TopoMapHandle } from '@/components/map/useMapCamera';
 import type { CommunityRoute } from '@/lib/community/communityApi';
+import { computeOverviewBbox } from '@/lib/community/computeOverviewBbox';
 import { applySelection, type RouteSelection } from '@/lib/community/routeSelection';
 import { EMPTY_SEARCH_FILTERS, type SearchFilters } from '@/lib/community/searchFilters';
 import type { SearchPlace } from '@/lib/community/searchPlace';
@@ -12,15 +13,13 @@ import { reportError } from '@/lib/errors/reportError';
 import { computeBbox } from '@/lib/geo/bbox';
 import { useUserServices } from '@/lib/services/context';
 
-/** Shows a valley around the searched place while its routes load. */
-export const PLACE_ZOOM = 11;
 const NO_ROUTES: CommunityRoute[] = [];
 
 /**
- * `fitted` frames the selected route. The other two leave the camera where the user put it:
- * `moved` offers to search there, and `searched` has done so.
+ * `fitted` frames the selection, or else the nearest results. The other two leave the camera where
+ * the user put it, and `moved` also offers to search there.
  */
-type CameraMode = 'fitted' | 'moved' | 'searched';
+type CameraMode = 'fitted' | 'free' | 'moved';
 
 export type CommunityBrowser = ReturnType<typeof useCommunityBrowser>;
 
@@ -31,24 +30,22 @@ export function useCommunityBrowser(mapRef: RefObject<TopoMapHandle | null>) {
   const [filters, setFilters] = useState(EMPTY_SEARCH_FILTERS);
   const [selection, setSelection] = useState<RouteSelection | null>(null);
   const [cameraMode, setCameraMode] = useState<CameraMode>('fitted');
-  const search = useCommunitySearch(place.center, filters);
+  const [searchIndex, setSearchIndex] = useState(0);
+  const search = useCommunitySearch(place.center, filters, searchIndex);
   const routes = search.status === 'found' ? search.routes : NO_ROUTES;
   const listedRoutes = useMemo(() => applySelection(routes, selection), [routes, selection]);
 
-  const selectRoute = useCallback(
-    (route: CommunityRoute) => {
-      setSelection((current) => ({
-        routeId: route.id,
-        trailheadRouteIds: current?.trailheadRouteIds ?? null,
-      }));
-      setCameraMode('fitted');
-      mapRef.current?.fitBbox(route.bbox);
-    },
-    [mapRef],
-  );
+  const selectRoute = useCallback((route: CommunityRoute) => {
+    setSelection((current) => ({
+      routeId: route.id,
+      trailheadRouteIds: current?.trailheadRouteIds ?? null,
+    }));
+    setCameraMode('fitted');
+  }, []);
 
   function selectCluster(cluster: StartCluster) {
     if (!isSingleTrailhead(cluster)) {
+      setCameraMode('free');
       mapRef.current?.fitBbox(computeBbox(cluster.routes.map((route) => route.start)));
       return;
     }
@@ -63,13 +60,9 @@ export function useCommunityBrowser(mapRef: RefObject<TopoMapHandle | null>) {
 
   function changePlace(nextPlace: SearchPlace) {
     searchPlace.savePlace(nextPlace).catch(reportError);
+    setSearchIndex((index) => index + 1);
     setSelection(null);
-    if (nextPlace.type === 'mapArea') {
-      setCameraMode('searched');
-    } else {
-      setCameraMode('fitted');
-      mapRef.current?.centerOn(nextPlace.center, { zoom: PLACE_ZOOM });
-    }
+    setCameraMode(nextPlace.type === 'mapArea' ? 'free' : 'fitted');
   }
 
   function changeFilters(nextFilters: SearchFilters) {
@@ -77,12 +70,18 @@ export function useCommunityBrowser(mapRef: RefObject<TopoMapHandle | null>) {
     setSelection(null);
   }
 
+  function getFitBbox() {
+    if (cameraMode !== 'fitted' || search.status === 'loading') return undefined;
+    return selection ? listedRoutes[0]?.bbox : computeOverviewBbox(place.center, routes);
+  }
+
   return {
     place,
     filters,
     search,
     selection,
-    cameraMode,
+    fitBbox: getFitBbox(),
+    hasMapMoved: cameraMode === 'moved',
     routes,
     /** The first one is the selected route. */
     listedRoutes,

@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MapControlRow } from '@/components/map/MapControlRow';
+import { mapPillStyle } from '@/components/map/mapPillStyle';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Switch } from '@/components/ui/Switch';
 import type { Planner } from '@/lib/planner/planner';
 import { mapColors, radii, shadows, sizes, spacing } from '@/lib/theme/tokens';
-
-import { mapPillStyle } from './mapPillStyle';
 
 /** The delete button replaces the switch while a waypoint is selected, within a thumb's reach. */
 export function PlannerBottomControls({ planner }: { planner: Planner }) {

@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { MapControlRow } from '@/components/map/MapControlRow';
+import { mapPillStyle } from '@/components/map/mapPillStyle';
 import { PlaceSearch } from '@/components/places/PlaceSearch';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,8 +19,6 @@ import type { Place } from '@/lib/places/placesApi';
 import type { Planner } from '@/lib/planner/planner';
 import { type Coordinate, SPORTS } from '@/lib/routes/types';
 import { mapColors } from '@/lib/theme/tokens';
-
-import { mapPillStyle } from './mapPillStyle';
 
 const NARROW_SCREEN_WIDTH = 385;
 

@@ -75,11 +75,11 @@ export function RouteCardSkeletons() {
   const styles = useStyles();
 
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.skeletonGroup}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.thumbnail} />
-          <View style={[styles.body, styles.skeletonLines]}>
+          <View style={[styles.body, styles.skeletonGroup]}>
             <Skeleton width="50%" height={12} />
             <Skeleton width="85%" height={18} />
             <Skeleton width="70%" height={14} />
@@ -97,5 +97,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
-  skeletonLines: { gap: spacing.md },
+  skeletonGroup: { gap: spacing.md },
 }));

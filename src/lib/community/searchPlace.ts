@@ -10,7 +10,7 @@ export type SearchPlace =
   | { type: 'named'; center: Coordinate; name: string }
   | { type: 'userPosition' | 'mapArea'; center: Coordinate };
 
-export interface SearchPlaceService extends UserService {
+interface SearchPlaceService extends UserService {
   /** Null until the user's first search. */
   store: StoreApi<{ place: SearchPlace | null }>;
   savePlace(place: SearchPlace): Promise<void>;

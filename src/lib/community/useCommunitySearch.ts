@@ -25,20 +25,28 @@ function mergePages({ pages }: InfiniteData<Schema<'CommunityPage'>>): Community
   return [...new Map(routes.map((route) => [route.id, route])).values()];
 }
 
-/** Loaded results outlive the connection, and are refreshed when the screen regains focus. */
-export function useCommunitySearch(center: Coordinate, filters: SearchFilters): CommunitySearch {
+/**
+ * Loaded results outlive the connection, and are refreshed when the screen regains focus.
+ * A new `searchIndex` bypasses the cache, for a user who searches the same place again.
+ */
+export function useCommunitySearch(
+  center: Coordinate,
+  filters: SearchFilters,
+  searchIndex: number,
+): CommunitySearch {
   const { api } = useServices();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const params = buildSearchParams(center, filters, usePreferences().units);
   const query = useInfiniteQuery({
-    queryKey: ['community', params],
+    queryKey: ['community', params, searchIndex],
     queryFn: ({ pageParam, signal }) =>
       fetchCommunityPage(api, { ...params, page: pageParam }, signal),
     initialPageParam: 1,
     getNextPageParam: (lastPage, pages) => (lastPage.hasMore ? pages.length + 1 : null),
     select: mergePages,
     enabled: isOnline && isFocused,
+    staleTime: 0,
   });
 
   function getNextPage(): NextPage {

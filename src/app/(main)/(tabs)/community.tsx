@@ -4,31 +4,32 @@ import { CommunityMapLayers } from '@/components/community/CommunityMapLayers';
 import { CommunitySheet } from '@/components/community/CommunitySheet';
 import { PlaceSearchBar } from '@/components/community/PlaceSearchBar';
 import { SearchAreaButton } from '@/components/community/SearchAreaButton';
-import { PLACE_ZOOM, useCommunityBrowser } from '@/components/community/useCommunityBrowser';
+import { useCommunityBrowser } from '@/components/community/useCommunityBrowser';
 import { MapScreen } from '@/components/map/MapScreen';
 import { PositionMarker } from '@/components/map/PositionMarker';
 import type { TopoMapHandle } from '@/components/map/useMapCamera';
 import { useIsOnline } from '@/lib/network/useIsOnline';
 
+/** Shows a valley while the first results load. */
+const INITIAL_ZOOM = 11;
+
 export default function CommunityScreen() {
   const isOnline = useIsOnline();
   const mapRef = useRef<TopoMapHandle>(null);
   const browser = useCommunityBrowser(mapRef);
-  const { place, cameraMode } = browser;
+  const { place, hasMapMoved } = browser;
   const [selectedRoute] = browser.listedRoutes;
 
   return (
     <MapScreen
       ref={mapRef}
-      initialCamera={{ center: place.center, zoom: PLACE_ZOOM }}
-      fitBbox={cameraMode === 'fitted' ? selectedRoute?.bbox : undefined}
+      initialCamera={{ center: place.center, zoom: INITIAL_ZOOM }}
+      fitBbox={browser.fitBbox}
       onUserMove={browser.handleUserMove}
       topControls={
         <>
           <PlaceSearchBar place={place} onChange={browser.changePlace} />
-          {cameraMode === 'moved' && isOnline && (
-            <SearchAreaButton onSearch={browser.changePlace} />
-          )}
+          {hasMapMoved && isOnline && <SearchAreaButton onSearch={browser.changePlace} />}
         </>
       }
       sheet={<CommunitySheet browser={browser} />}

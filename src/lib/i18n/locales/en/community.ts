@@ -50,7 +50,7 @@ export const community: typeof french = {
   offline: {
     title: 'Community needs a connection',
     message: 'Your routes and your downloaded maps are still available.',
-    banner: 'No connection. These routes will open when the network returns.',
+    banner: 'No connection: these routes cannot open.',
   },
   failed: 'The search failed',
   nextPageFailed: 'The next routes could not be loaded.',

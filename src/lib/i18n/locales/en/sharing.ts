@@ -25,7 +25,7 @@ export const sharing: typeof french = {
   guest: {
     map: 'Map of the route',
     export: 'Export the GPX file',
-    invitation: 'Copy this route and follow it, even without a network.',
+    invitation: 'With an account, follow it even without a network.',
     signIn: 'Sign in',
   },
 };

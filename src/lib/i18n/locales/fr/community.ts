@@ -48,7 +48,7 @@ export const community = {
   offline: {
     title: 'La Communauté nécessite une connexion',
     message: 'Vos parcours et vos cartes téléchargées restent disponibles.',
-    banner: 'Hors ligne. Ces parcours s’ouvriront au retour du réseau.',
+    banner: 'Hors ligne : impossible d’ouvrir ces parcours.',
   },
   failed: 'Recherche impossible',
   nextPageFailed: 'La suite n’a pas pu être chargée.',

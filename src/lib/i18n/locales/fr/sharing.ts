@@ -22,7 +22,7 @@ export const sharing = {
   guest: {
     map: 'Carte du parcours',
     export: 'Exporter le fichier GPX',
-    invitation: 'Copiez ce parcours et suivez-le, même sans réseau.',
+    invitation: 'Avec un compte, suivez-le même sans réseau.',
     signIn: 'Se connecter',
   },
 };
