@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppConfig } from '@/platform/config';
 import type { Platform } from '@/platform/platform';
 
+import { createFakeTerrain } from './createFakeTerrain';
 import { createFakeApi } from './fakeApi/createFakeApi';
 import {
   FakeAppLifecycle,
@@ -21,7 +22,6 @@ import { createFakeOfflinePacks } from './fakeOfflinePacks';
 import { FakeSocialSignIn } from './FakeSocialSignIn';
 import { InMemoryFiles } from './InMemoryFiles';
 import { InMemoryKeyValueStorage } from './InMemoryKeyValueStorage';
-import { createFakeTerrain } from './createFakeTerrain';
 
 export const TEST_CONFIG: AppConfig = {
   apiUrl: 'https://api.lacet.test',

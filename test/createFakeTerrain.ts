@@ -1,7 +1,7 @@
 import type { TerrainViewProps } from '@/platform/terrain';
 
 export function createFakeTerrain() {
-  const TerrainView = jest.fn((_props: TerrainViewProps) => null);
+  const TerrainView = jest.fn<null, [TerrainViewProps]>(() => null);
 
   function getProps(): TerrainViewProps {
     const props = TerrainView.mock.lastCall?.[0];

@@ -1,7 +1,8 @@
-import { act, render } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+
+import { act, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
 
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { i18n } from '@/lib/i18n/i18n';

@@ -13,11 +13,11 @@ import {
   previewUploader,
 } from './device/previewDevice';
 import { previewFiles } from './device/previewFiles';
-import { PreviewSafeAreaProvider } from './shell/PreviewSafeAreaProvider';
 import { simulatedLocation } from './location/simulatedLocation';
 import { previewMap } from './map/previewMap';
 import { simulatedNotifications } from './notifications/simulatedNotifications';
 import { previewOfflinePacks } from './offlinePacks/previewOfflinePacks';
+import { PreviewSafeAreaProvider } from './shell/PreviewSafeAreaProvider';
 import { createPreviewSocialSignIn } from './socialSignIn/createPreviewSocialSignIn';
 import { PreviewTerrainView } from './terrain/PreviewTerrainView';
 

@@ -5,9 +5,9 @@ import { createServices } from '@/lib/services/createServices';
 
 import { createPreviewPlatform } from './createPreviewPlatform';
 import { installAirplaneMode } from './device/airplaneMode';
+import { startSimulatedGps } from './location/simulatedLocation';
 import { previewConfig } from './previewConfig';
 import { PreviewShell } from './shell/PreviewShell';
-import { startSimulatedGps } from './location/simulatedLocation';
 
 installAirplaneMode(previewConfig.apiUrl);
 const services = createServices(createPreviewPlatform(), previewConfig);

@@ -1,4 +1,4 @@
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time. A rejection reaches only that task's caller. */
 export function createTaskQueue(): TaskQueue {

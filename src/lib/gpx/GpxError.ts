@@ -1,4 +1,4 @@
-export type GpxErrorCode = 'invalid' | 'noTrack' | 'waypointsOnly' | 'tooLarge';
+type GpxErrorCode = 'invalid' | 'noTrack' | 'waypointsOnly' | 'tooLarge';
 
 export class GpxError extends Error {
   override readonly name = 'GpxError';

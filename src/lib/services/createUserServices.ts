@@ -2,6 +2,7 @@ import { createAccount } from '@/lib/account/createAccount';
 import { createSearchPlaceService } from '@/lib/community/searchPlace';
 import { createBasemap } from '@/lib/map/basemap';
 import { createMapPosition } from '@/lib/map/mapPosition';
+import { imageCache } from '@/lib/media/imageCache';
 import { createMediaLibrary } from '@/lib/media/mediaLibrary';
 import { createOfflineAreas } from '@/lib/offline/offlineAreas';
 import { createPlannerDraftService } from '@/lib/planner/plannerDraftService';
@@ -11,7 +12,6 @@ import { createSyncService } from '@/lib/sync/syncService';
 
 import { combineUserServices } from './combineUserServices';
 import type { UserContext } from './types';
-import { imageCache } from '@/lib/media/imageCache';
 
 export type UserServices = ReturnType<typeof createUserServices>;
 

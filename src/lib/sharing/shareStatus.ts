@@ -1,6 +1,6 @@
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 
-export type ShareStatus =
+type ShareStatus =
   | { type: 'private' }
   /** Private on this device, while the server still honours the link. */
   | { type: 'revoking' }

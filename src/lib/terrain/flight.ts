@@ -14,14 +14,14 @@ const MIN_RANGE_M = 3_000;
 const HEADING_WINDOW_RATIO = 0.1;
 const SLOPE_WINDOW_M = 50;
 
-export interface FlightPosition {
+interface FlightPosition {
   point: TrackPoint;
   /** Rise over run, or null without elevations. */
   slope: number | null;
   camera: TerrainCamera;
 }
 
-export interface Flight {
+interface Flight {
   distanceM: number;
   overviewCamera: TerrainCamera;
   getPosition(distanceM: number): FlightPosition;

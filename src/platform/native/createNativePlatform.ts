@@ -3,23 +3,23 @@ import { getAdapter } from 'axios';
 import { fetch } from 'expo/fetch';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import type { AppConfig } from '@/platform/config';
 import type { Platform } from '@/platform/platform';
 
+import { createNativeNotifications } from './createNativeNotifications';
+import { createNativeSocialSignIn } from './createNativeSocialSignIn';
+import { createNativeTerrainView } from './createNativeTerrainView';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
 import { nativeBackButton } from './nativeBackButton';
 import { nativeConnectivity } from './nativeConnectivity';
 import { nativeFiles } from './nativeFiles';
+import { nativeLocation } from './nativeLocation';
+import { nativeMap } from './nativeMap';
+import { nativeOfflinePacks } from './nativeOfflinePacks';
 import { nativeShareSheet } from './nativeShareSheet';
 import { nativeSystemSettings } from './nativeSystemSettings';
 import { nativeTokenStorage } from './nativeTokenStorage';
 import { nativeUploader } from './nativeUploader';
-import { nativeLocation } from './nativeLocation';
-import { nativeMap } from './nativeMap';
-import { createNativeNotifications } from './createNativeNotifications';
-import { nativeOfflinePacks } from './nativeOfflinePacks';
-import { createNativeSocialSignIn } from './createNativeSocialSignIn';
-import type { AppConfig } from '@/platform/config';
-import { createNativeTerrainView } from './createNativeTerrainView';
 
 export function createNativePlatform(config: AppConfig): Platform {
   return {
