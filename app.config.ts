@@ -1,10 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 import { ios as permissionTexts } from './assets/locales/fr.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'fr.lacet.app';
 const ACCENT_COLOR = '#B4532A';
+const APPLE_SIGN_IN_ENTITLEMENT = 'com.apple.developer.applesignin';
 const GPX_UTI = 'com.topografix.gpx';
 const GPX_MIME_TYPE = 'application/gpx+xml';
 // Mail and chat apps rarely know the GPX type.
@@ -20,11 +22,20 @@ const STORE_BUILD_VARIABLES = ['LACET_API_URL', 'LACET_OPERATOR_NAME', 'LACET_OP
 
 const apiUrl = process.env.LACET_API_URL ? new URL(process.env.LACET_API_URL) : undefined;
 const shareLinkHosts = apiUrl?.protocol === 'https:' ? [apiUrl.hostname] : [];
+const associatedDomains = shareLinkHosts.map((host) => `applinks:${host}`);
 const googleIosClientId = process.env.LACET_GOOGLE_IOS_CLIENT_ID;
+const googleUrlScheme = googleIosClientId
+  ? googleIosClientId.split('.').reverse().join('.')
+  : `com.googleusercontent.apps.${APPLICATION_ID}`;
 
+const isStoreBuild = process.env.EAS_BUILD_PROFILE === 'production';
 const missingVariables = STORE_BUILD_VARIABLES.filter((name) => !(name in process.env));
-if (process.env.EAS_BUILD_PROFILE === 'production' && missingVariables.length > 0) {
+if (isStoreBuild && missingVariables.length > 0) {
   throw new Error(`The production build profile requires ${missingVariables.join(', ')}`);
+}
+// Both systems block cleartext HTTP in a release build.
+if (isStoreBuild && apiUrl?.protocol !== 'https:') {
+  throw new Error(`LACET_API_URL must use https, got "${process.env.LACET_API_URL}"`);
 }
 
 const plugins: ExpoConfig['plugins'] = [
@@ -48,7 +59,8 @@ const plugins: ExpoConfig['plugins'] = [
       locationAlwaysAndWhenInUsePermission:
         permissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // Never requested, but the App Store rejects a build that links Core Motion without it.
+      motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,
@@ -62,12 +74,22 @@ const plugins: ExpoConfig['plugins'] = [
       microphonePermission: false,
     },
   ],
+  // Needed even without a client id: `pod install` fails without its modular headers.
+  ['react-native-nitro-google-signin', { iosUrlScheme: googleUrlScheme }],
 ];
 
-if (googleIosClientId) {
-  const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
-  plugins.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
-}
+/** Removes the iOS capabilities that library plugins always add and that this build does not use. */
+const withoutUnusedCapabilities: ConfigPlugin = (baseConfig) => {
+  const configWithEntitlements = withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    if (!modConfig.ios?.usesAppleSignIn) delete modConfig.modResults[APPLE_SIGN_IN_ENTITLEMENT];
+    return modConfig;
+  });
+  return withInfoPlist(configWithEntitlements, (modConfig) => {
+    modConfig.modResults.UIBackgroundModes = ['location'];
+    return modConfig;
+  });
+};
 
 const config: ExpoConfig = {
   name: 'Lacet',
@@ -83,7 +105,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: process.env.LACET_APPLE_SIGN_IN === 'true',
-    associatedDomains: shareLinkHosts.map((host) => `applinks:${host}`),
+    // An empty list would still add the entitlement.
+    associatedDomains: associatedDomains.length > 0 ? associatedDomains : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleDevelopmentRegion: 'fr',
@@ -112,6 +135,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Tracks, and the registration of the location task, must not reach another phone.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -144,4 +169,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withoutUnusedCapabilities(config);
