@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { DeviceFiles } from '@/platform/files';
 
+const MIN_APPEND_FREE_BYTES = 1e6;
+
 /** Runs one of expo-file-system's synchronous calls, turning its exception into a rejection. */
 function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise((resolve) => {
@@ -15,6 +17,15 @@ function prepareFile(path: string): File {
   return file;
 }
 
+/** On iOS, appending on a full disk raises an Objective-C exception, which Swift cannot catch. */
+function appendToFile(path: string, text: string): void {
+  const freeBytes = Paths.availableDiskSpace;
+  if (freeBytes < text.length + MIN_APPEND_FREE_BYTES) {
+    throw new Error(`Cannot append ${text.length} characters with freeBytes at ${freeBytes}`);
+  }
+  prepareFile(path).write(text, { append: true });
+}
+
 function findEntry(path: string): File | Directory | undefined {
   const candidates = [new File(Paths.document, path), new Directory(Paths.document, path)];
   return candidates.find((entry) => entry.exists);
@@ -26,7 +37,7 @@ export const nativeFiles: DeviceFiles = {
     return file.exists ? await file.text() : null;
   },
   writeText: (path, text) => runAsPromise(() => prepareFile(path).write(text)),
-  appendText: (path, text) => runAsPromise(() => prepareFile(path).write(text, { append: true })),
+  appendText: (path, text) => runAsPromise(() => appendToFile(path, text)),
   async importFile(sourceUri, path) {
     await new File(sourceUri).copy(prepareFile(path), { overwrite: true });
   },

@@ -5,8 +5,15 @@ import type { LocationAccess, LocationAdapter } from '@/platform/location';
 import { convertLocation } from './convertLocation';
 import { LOCATION_TASK_NAME } from './defineLocationTask';
 
+/**
+ * With Google Location Accuracy off, Android prompts at each request. The prompt sends the app to
+ * the background, which restarts the watch, so a refusal would bring it back without end.
+ */
+const NO_SETTINGS_DIALOG: Location.LocationOptions = { mayShowUserSettingsDialog: false };
+
 /** Android requires both intervals to elapse, so the "2 s or 5 m" rule is applied by the recorder. */
 const CONTINUOUS_UPDATES: Location.LocationOptions = {
+  ...NO_SETTINGS_DIALOG,
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
   distanceInterval: 0,
@@ -44,7 +51,10 @@ export const nativeLocation: LocationAdapter = {
 
   async getCurrentFix() {
     return convertLocation(
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      await Location.getCurrentPositionAsync({
+        ...NO_SETTINGS_DIALOG,
+        accuracy: Location.Accuracy.High,
+      }),
     );
   },
 

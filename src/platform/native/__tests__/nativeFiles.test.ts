@@ -1,3 +1,5 @@
+import { Paths } from 'expo-file-system';
+
 import { nativeFiles } from '../nativeFiles';
 
 afterEach(() => nativeFiles.remove('user'));
@@ -18,6 +20,14 @@ describe('nativeFiles', () => {
     await nativeFiles.appendText('user/journal', 'b');
 
     expect(await nativeFiles.readText('user/journal')).toBe('ab');
+  });
+
+  it('rejects an append on a full disk before writing', async () => {
+    jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(0);
+
+    await expect(nativeFiles.appendText('user/journal', 'a')).rejects.toThrow('freeBytes');
+
+    expect(await nativeFiles.readText('user/journal')).toBeNull();
   });
 
   it('lists files and not subdirectories', async () => {

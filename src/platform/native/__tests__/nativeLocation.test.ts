@@ -57,6 +57,16 @@ describe('fixes', () => {
     expect(onFix.mock.calls).toEqual([[fix]]);
   });
 
+  it('are watched without the Android dialog that would restart the watch', async () => {
+    const subscription = await nativeLocation.watchFixes(jest.fn());
+    subscription.remove();
+
+    expect(locationModule.watchPositionImplAsync).toHaveBeenLastCalledWith(
+      expect.any(Number),
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
+  });
+
   it.each([
     ['Android', { accuracy: 0, altitude: 0, altitudeAccuracy: 0, heading: 0 }],
     ['iOS', { accuracy: -1, altitude: 12, altitudeAccuracy: -1, heading: -1 }],
