@@ -64,6 +64,10 @@ export const notificationSchedulerModule = mockNativeModule('ExpoNotificationSch
   scheduleNotificationAsync: jest.fn(),
 });
 
+export const notificationChannelModule = mockNativeModule('ExpoNotificationChannelManager', {
+  setNotificationChannelAsync: jest.fn(),
+});
+
 export const notificationPresenterModule = mockNativeModule('ExpoNotificationPresenter', {
   dismissNotificationAsync: jest.fn(),
 });
