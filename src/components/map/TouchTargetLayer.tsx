@@ -17,7 +17,11 @@ export function TouchTargetLayer({ children }: { children: ReactNode }) {
   return (
     <PortalProvider shouldAddRootHost={false}>
       {children}
-      <View style={[StyleSheet.absoluteFill, isMoving ? styles.disabled : styles.enabled]}>
+      {/* If this view were flattened, a target's `zIndex` would lift it over the map's controls. */}
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, isMoving ? styles.disabled : styles.enabled]}
+      >
         <PortalHost name={TOUCH_TARGET_HOST} />
       </View>
     </PortalProvider>

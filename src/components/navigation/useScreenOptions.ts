@@ -6,7 +6,12 @@ export function useScreenOptions() {
   const backgroundStyle = { backgroundColor: colors.background };
 
   return {
-    stackOptions: { headerShown: false, contentStyle: backgroundStyle },
+    stackOptions: {
+      headerShown: false,
+      contentStyle: backgroundStyle,
+      // From iOS 26, a swipe anywhere goes back by default, which competes with maps and profiles.
+      fullScreenGestureEnabled: false,
+    },
     tabOptions: { headerShown: false, sceneStyle: backgroundStyle },
   };
 }

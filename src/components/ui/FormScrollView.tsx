@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -18,20 +18,24 @@ export function FormScrollView({ style, contentContainerStyle, children }: FormS
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!contentRef.current) return;
-      // The callback does not run for a field outside this scroll view.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) => {
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FIELD_TOP_MARGIN) });
-      });
+  const scrollToFocusedField = useCallback(() => {
+    if (!Keyboard.isVisible() || !contentRef.current) return;
+    // The callback does not run for a field outside this scroll view.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FIELD_TOP_MARGIN) });
     });
-    return () => subscription.remove();
   }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedField);
+    return () => subscription.remove();
+  }, [scrollToFocusedField]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
+      // On Android the view shrinks, and so becomes scrollable, only after `keyboardDidShow`.
+      onLayout={scrollToFocusedField}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       style={style}
