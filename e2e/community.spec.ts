@@ -45,7 +45,7 @@ test('the list of a searched area loads its second page on scroll', async ({ pag
     await createRoute(account, { name: `Balade ${index}`, visibility: 'public', points });
   }
   await openApp(page, account, '/community');
-  await expect(getRouteCard(page, 'Boucle des lacs')).toBeAttached();
+  await expect(getRouteCard(page, 'Chalets de l’Alpe')).toBeAttached();
 
   await showOnMap(page, [buildStart(0)]);
   await page.getByRole('button', { name: 'Rechercher dans cette zone' }).click();
@@ -63,7 +63,7 @@ test('the list of a searched area loads its second page on scroll', async ({ pag
 
 test('dragging the distance slider filters the list', async ({ page, account }) => {
   await openApp(page, account, '/community');
-  await expect(getRouteCard(page, 'Boucle des lacs')).toBeAttached();
+  await expect(getRouteCard(page, 'Chalets de l’Alpe')).toBeAttached();
 
   await page.getByRole('button', { name: 'Distance' }).click();
   const thumb = await page.getByRole('slider', { name: 'min' }).boundingBox();
@@ -76,5 +76,5 @@ test('dragging the distance slider filters the list', async ({ page, account }) 
 
   await expect(page.getByRole('button', { name: /15\skm et plus/ })).toBeVisible();
   await expect(getRouteCard(page, 'Col des Chamois par le lac Noir')).toBeVisible();
-  await expect(getRouteCard(page, 'Boucle des lacs')).toHaveCount(0);
+  await expect(getRouteCard(page, 'Chalets de l’Alpe')).toHaveCount(0);
 });

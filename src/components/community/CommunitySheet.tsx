@@ -25,7 +25,7 @@ const NOTICE_SNAP_POINTS = ['header', 'content', 'full'] as const;
 const MIDDLE_SNAP_INDEX = 1;
 
 export function CommunitySheet({ browser }: { browser: CommunityBrowser }) {
-  const { place, filters, search, routes, listedRoutes, selection } = browser;
+  const { place, filters, search, listedRoutes, selection } = browser;
   const { t } = useTranslation('community');
   const isOnline = useIsOnline();
   const sheetRef = useRef<BottomSheet>(null);
@@ -40,7 +40,7 @@ export function CommunitySheet({ browser }: { browser: CommunityBrowser }) {
   const header = (
     <View style={styles.header}>
       <SearchHeading place={place} />
-      {listedRoutes.length < routes.length ? (
+      {browser.isTrailheadSelected ? (
         <Banner
           tone="accent"
           icon="flag-outline"

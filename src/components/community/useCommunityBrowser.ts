@@ -82,8 +82,8 @@ export function useCommunityBrowser(mapRef: RefObject<TopoMapHandle | null>) {
     selection,
     fitBbox: getFitBbox(),
     hasMapMoved: cameraMode === 'moved',
-    routes,
-    /** The first one is the selected route. */
+    isTrailheadSelected: listedRoutes.length < routes.length,
+    /** What the list and the map show, the selected route first. */
     listedRoutes,
     changePlace,
     changeFilters,

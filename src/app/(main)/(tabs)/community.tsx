@@ -37,7 +37,7 @@ export default function CommunityScreen() {
       {place.type === 'userPosition' && <PositionMarker coordinate={place.center} />}
       {selectedRoute && (
         <CommunityMapLayers
-          routes={browser.routes}
+          routes={browser.listedRoutes}
           selectedRoute={selectedRoute}
           onClusterPress={browser.selectCluster}
         />
