@@ -133,6 +133,11 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...HERMES_UNSUPPORTED_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open the screen twice: use router.navigate.',
+        },
       ],
       'no-restricted-syntax': [
         'error',

@@ -28,7 +28,9 @@ export default function SignInScreen() {
         <View style={[styles.panel, { paddingBottom }]}>
           <SignOutNotice />
           <EmailForm
-            onCodeSent={(email) => router.push({ pathname: '/sign-in/code', params: { email } })}
+            onCodeSent={(email) =>
+              router.navigate({ pathname: '/sign-in/code', params: { email } })
+            }
           />
           <SocialButtons />
           <PrivacyLink />

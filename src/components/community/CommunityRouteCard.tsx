@@ -41,7 +41,7 @@ export const CommunityRouteCard = memo(function CommunityRouteCard({
         route={route}
         caption={effortLevel ? t(`common:effort.${effortLevel}`) : undefined}
         isSelected={isSelected}
-        onPress={() => router.push(ownRoute ? `/routes/${route.id}` : `/community/${route.id}`)}
+        onPress={() => router.navigate(ownRoute ? `/routes/${route.id}` : `/community/${route.id}`)}
       >
         <AuthorLine isCompact route={route} caption={t('card.distance', { distance })} />
       </RouteCard>

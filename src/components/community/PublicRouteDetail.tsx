@@ -65,7 +65,7 @@ export function PublicRouteDetail({ route, params, caption }: PublicRouteDetailP
         <ActionTile
           label={t('common:actions.edit')}
           icon="create-outline"
-          onPress={() => router.push({ pathname: '/planner', params })}
+          onPress={() => router.navigate({ pathname: '/planner', params })}
         />
         <ActionTile
           label={t('routes:detail.download')}

@@ -48,7 +48,7 @@ export function SearchNotice({ search, isFiltered, onClearFilters }: SearchNotic
         variant="secondary"
         icon="add"
         label={t('empty.action')}
-        onPress={() => router.push('/planner')}
+        onPress={() => router.navigate('/planner')}
       />
     </EmptyState>
   );

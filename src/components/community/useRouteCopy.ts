@@ -21,7 +21,7 @@ export function useRouteCopy(source: PublicRoute) {
   const { run, isPending } = useAction(async (buildHref: ((copyId: string) => Href) | null) => {
     const copy = existingCopy ?? (await routes.createRoute(buildRouteCopy(source)));
     if (!existingCopy) showSuccess(t('detail.copied'));
-    if (buildHref) router.push(buildHref(copy.id));
+    if (buildHref) router.navigate(buildHref(copy.id));
   });
 
   return {

@@ -5,7 +5,7 @@ import { useAction } from '@/components/ui/useAction';
 import { buildImportPath } from '@/lib/gpx/importPath';
 
 /** Returns a function that opens the system's file picker, then the import screen. */
-export function usePickGpxFile(navigationMethod: 'push' | 'replace' = 'push'): () => void {
+export function usePickGpxFile(navigationMethod: 'navigate' | 'replace' = 'navigate'): () => void {
   const router = useRouter();
 
   return useAction(async () => {

@@ -28,7 +28,7 @@ export const AreaCard = memo(function AreaCard({ area }: { area: OfflineArea }) 
       <View style={styles.row}>
         <Touchable
           style={[styles.row, styles.fill]}
-          onPress={() => router.push(`/areas/${area.id}`)}
+          onPress={() => router.navigate(`/areas/${area.id}`)}
         >
           <RouteThumbnail previewPolyline={area.previewPolyline} size={THUMBNAIL_SIZE} />
           <View style={styles.fill}>

@@ -26,7 +26,7 @@ export function RouteChooserSheet({ onClose }: { onClose: () => void }) {
 
   function openScreen(href: Href) {
     onClose();
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

@@ -18,7 +18,7 @@ export function PlannerDraftBanners() {
       icon="create-outline"
       message={name === '' ? t('draft.untitled') : t('draft.named', { name })}
       actionLabel={t('draft.resume')}
-      onPress={() => router.push({ pathname: '/planner', params })}
+      onPress={() => router.navigate({ pathname: '/planner', params })}
     />
   ));
 }

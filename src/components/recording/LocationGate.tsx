@@ -84,7 +84,7 @@ function AccessExplanation({ access, onAnswer }: AccessExplanationProps) {
       <Button
         variant="secondary"
         label={t('access.planRoute')}
-        onPress={() => router.push('/planner')}
+        onPress={() => router.navigate('/planner')}
       />
     </EmptyState>
   );

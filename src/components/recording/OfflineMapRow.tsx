@@ -42,7 +42,7 @@ export function OfflineMapRow({ route }: { route: RouteRecord }) {
       icon="download-outline"
       message={t('ready.mapMissing')}
       actionLabel={t('ready.download')}
-      onPress={() => router.push(`/download/${route.id}`)}
+      onPress={() => router.navigate(`/download/${route.id}`)}
     />
   );
 }

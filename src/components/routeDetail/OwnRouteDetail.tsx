@@ -41,7 +41,7 @@ export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: 
         <Button
           label={t(route.kind === 'recorded' ? 'detail.followAgain' : 'detail.follow')}
           icon="navigate"
-          onPress={() => router.push(`/follow?routeId=${route.id}`)}
+          onPress={() => router.navigate(`/follow?routeId=${route.id}`)}
         />
       }
     >

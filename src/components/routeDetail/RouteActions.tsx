@@ -18,7 +18,7 @@ export function RouteActions({ route, points }: { route: RouteRecord; points: Tr
   const coveringArea = useCoveringArea(route.bbox);
   const exportGpx = useExportGpx(route, points);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
-  const openDownload = () => router.push(`/download/${route.id}`);
+  const openDownload = () => router.navigate(`/download/${route.id}`);
 
   return (
     <>
@@ -26,7 +26,7 @@ export function RouteActions({ route, points }: { route: RouteRecord; points: Tr
         <ActionTile
           label={t('common:actions.edit')}
           icon="create-outline"
-          onPress={() => router.push(`/planner?routeId=${route.id}`)}
+          onPress={() => router.navigate(`/planner?routeId=${route.id}`)}
         />
         <ActionTile
           label={t('detail.download')}

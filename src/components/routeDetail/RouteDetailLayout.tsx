@@ -50,7 +50,7 @@ export function RouteDetailLayout({
       variant="map"
       label={t('detail.terrain')}
       text={t('detail.terrainShort')}
-      onPress={() => router.push(terrainHref)}
+      onPress={() => router.navigate(terrainHref)}
     />
   );
   const header = (

@@ -17,7 +17,7 @@ export function EmptyLibrary() {
   if (phase === 'firstSync') return <RouteCardSkeletons />;
   return (
     <EmptyState icon="trail-sign" title={t('empty.title')} message={t('empty.message')}>
-      <Button label={t('newRoute')} icon="add" onPress={() => router.push('/planner')} />
+      <Button label={t('newRoute')} icon="add" onPress={() => router.navigate('/planner')} />
       <Button
         label={t('importFile')}
         icon={{ material: 'file-import-outline' }}

@@ -19,7 +19,11 @@ export const OwnRouteCard = memo(function OwnRouteCard({ route }: { route: Route
       : t('common:kinds.planned');
 
   return (
-    <RouteCard route={route} caption={caption} onPress={() => router.push(`/routes/${route.id}`)}>
+    <RouteCard
+      route={route}
+      caption={caption}
+      onPress={() => router.navigate(`/routes/${route.id}`)}
+    >
       <SyncBadge syncState={route.syncState} />
       <OfflineBadge bbox={route.bbox} />
     </RouteCard>

@@ -41,7 +41,7 @@ export function GuestRouteDetail({
         {t('guest.invitation')}
       </Text>
       {/* Signing in removes the pushed screens from the stack, which returns to this link. */}
-      <Button label={t('guest.signIn')} onPress={() => router.push('/sign-in?from=link')} />
+      <Button label={t('guest.signIn')} onPress={() => router.navigate('/sign-in?from=link')} />
     </>
   );
 

@@ -57,7 +57,7 @@ function ConflictNotice({ route }: SyncNoticeProps) {
   const otherVersion = useRoute(route.conflictRouteId);
   const [isFirstVisit] = useState(route.syncState === 'conflict');
   const { icon } = SYNC_STATE_APPEARANCES.conflict;
-  const openOtherVersion = () => router.push(`/routes/${route.conflictRouteId}`);
+  const openOtherVersion = () => router.navigate(`/routes/${route.conflictRouteId}`);
 
   useEffect(() => {
     routes.markConflictCopyOpened(route.id).catch(reportError);

@@ -30,7 +30,7 @@ export function SyncStateSection({ syncState }: { syncState: Exclude<SyncState, 
             icon={record.deleted ? 'trash-outline' : SYNC_STATE_APPEARANCES[syncState].icon}
             label={record.name}
             description={describeSyncState(t, record)}
-            onPress={record.deleted ? undefined : () => router.push(`/routes/${record.id}`)}
+            onPress={record.deleted ? undefined : () => router.navigate(`/routes/${record.id}`)}
           />
         ))}
       </ListGroup>

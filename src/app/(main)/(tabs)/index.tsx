@@ -71,7 +71,7 @@ export default function MyRoutesScreen() {
         <Button
           label={t('newRoute')}
           icon="add"
-          onPress={() => router.push('/planner')}
+          onPress={() => router.navigate('/planner')}
           style={styles.floatingButton}
         />
       )}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from '@test/createTestContext';
+import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { buildNewRoute } from '@test/routeBuilders';
 
@@ -49,6 +50,18 @@ describe('My Routes', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Tout afficher' }));
 
     expect(await screen.findByText('Crêt du Loup')).toBeOnTheScreen();
+  });
+
+  it('opens a route once on a double tap', async () => {
+    await renderLibrary();
+    const card = screen.getByRole('button', { name: /Crêt du Loup/ });
+
+    fireEvent.press(card);
+    fireEvent.press(card);
+    await screen.findByRole('heading', { name: 'Crêt du Loup' });
+    await pressControl('Retour');
+
+    expect(await screen.findByRole('heading', { name: 'Mes parcours' })).toBeOnTheScreen();
   });
 
   it('shows a route saved on another device', async () => {
