@@ -10,7 +10,7 @@ from flask import Blueprint, Response, abort
 from numpy.typing import NDArray
 from PIL import Image
 
-from dev.settings import DEMO_REGION_DIRECTORY
+from dev.settings import DEMO_RASTER_PATH
 from lacet.tiles.source import TILE_SIZE_PX, TileIndex
 
 if TYPE_CHECKING:
@@ -66,4 +66,4 @@ def _open_demo_raster() -> "Raster":
     # Imported on first use, so that the development server starts without GDAL and SciPy.
     from lacet.elevation.raster import Raster
 
-    return Raster(str(DEMO_REGION_DIRECTORY / "elevation.tif"))
+    return Raster(str(DEMO_RASTER_PATH))

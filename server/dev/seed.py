@@ -1,18 +1,21 @@
 """Fills the development database. An interrupted seed is completed by the next run."""
 
 from datetime import timedelta
+from pathlib import Path
 from uuid import UUID, uuid4, uuid5
 
 import gpxpy
 from flask import current_app
 from gpxpy.gpx import GPXTrack
+from sqlalchemy import select
 
 from dev.accounts import DEV_ACCOUNTS
 from dev.seed_catalog import SEED_ROUTES_BY_EMAIL, SeedRoute
-from dev.settings import DEMO_REGION_DIRECTORY
+from dev.settings import DEMO_EXTRACT_PATH, DEMO_RASTER_PATH, DEMO_REGION_DIRECTORY
 from lacet.accounts.models import User
 from lacet.clock import get_current_time
 from lacet.database import db
+from lacet.elevation.models import ElevationRaster
 from lacet.enums import Language
 from lacet.geo.schemas import TrackPoint
 from lacet.geo.track import compute_bbox, compute_track_stats
@@ -30,9 +33,10 @@ PLANNED_LEG_COUNT = 5
 
 def import_demo_region() -> None:
     if DEMO_REGION_NAME not in list_regions():
-        _run_import_command("import-osm", "region.osm.pbf")
-    # Every time: a raster is registered by its absolute path, and the clone may have moved.
-    _run_import_command("import-elevation", "elevation.tif")
+        _run_import_command("import-osm", DEMO_EXTRACT_PATH)
+    # A raster is registered by its absolute path, which changes when the clone is moved.
+    if str(DEMO_RASTER_PATH) not in db.session.scalars(select(ElevationRaster.path)).all():
+        _run_import_command("import-elevation", DEMO_RASTER_PATH)
 
 
 def seed_accounts() -> None:
@@ -48,8 +52,8 @@ def seed_accounts() -> None:
             _seed_routes(user_id, SEED_ROUTES_BY_EMAIL.get(account.email, []))
 
 
-def _run_import_command(command: str, file_name: str) -> None:
-    arguments = ["map-data", command, DEMO_REGION_NAME, str(DEMO_REGION_DIRECTORY / file_name)]
+def _run_import_command(command: str, path: Path) -> None:
+    arguments = ["map-data", command, DEMO_REGION_NAME, str(path)]
     result = current_app.test_cli_runner().invoke(args=arguments, catch_exceptions=False)
     if result.exit_code != 0:
         raise SystemExit(result.output)

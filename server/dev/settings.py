@@ -6,6 +6,8 @@ from lacet.settings import Settings, load_settings
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 REPOSITORY_DEV_DIRECTORY = SERVER_DIRECTORY.parent / "dev"
 DEMO_REGION_DIRECTORY = REPOSITORY_DEV_DIRECTORY / "demo-region"
+DEMO_EXTRACT_PATH = DEMO_REGION_DIRECTORY / "region.osm.pbf"
+DEMO_RASTER_PATH = DEMO_REGION_DIRECTORY / "elevation.tif"
 
 DEV_VARIABLE_DEFAULTS = {
     "DATABASE_URL": "postgresql+psycopg:///lacet",

@@ -26,6 +26,7 @@ from lacet.sharing.association import blueprint as association_blueprint
 from lacet.sharing.views import blueprint as sharing_blueprint
 from lacet.snapping.views import blueprint as snapping_blueprint
 from lacet.tiles.views import blueprint as tiles_blueprint
+from lacet.urls import IdentifierConverter
 
 logger = structlog.stdlib.get_logger(__name__)
 
@@ -64,6 +65,7 @@ class LacetApi(APIFlask):
         )
         configure_openapi(self)
         register_error_handlers(self)
+        self.url_map.converters["identifier"] = IdentifierConverter
         for blueprint in BLUEPRINTS:
             self.register_blueprint(blueprint)
 

@@ -71,7 +71,8 @@ def init_database(app: Flask, settings: Settings) -> None:
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_S,
             "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
-            "options": "-c timezone=UTC",
+            # The planner overestimates community searches, and JIT would cost ten times the scan.
+            "options": "-c timezone=UTC -c jit=off",
         },
     )
     app.teardown_appcontext(_close_session)

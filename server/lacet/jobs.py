@@ -55,6 +55,7 @@ def init_celery(app: Flask, settings: Settings) -> None:
             "max_retries": 0,
         },
         task_default_queue=MAINTENANCE_QUEUE,
+        task_ignore_result=True,
         task_queues={name: {"routing_key": name} for name in (MAINTENANCE_QUEUE, MAP_DATA_QUEUE)},
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
         worker_cancel_long_running_tasks_on_connection_loss=True,

@@ -1,6 +1,14 @@
 from flask import request
+from werkzeug.routing import BaseConverter
 
 from lacet.settings import get_settings
+
+
+class IdentifierConverter(BaseConverter):
+    """A media key or a share token. Excludes NUL, which PostgreSQL refuses in a query."""
+
+    regex = r"[^/\x00]+"
+    part_isolating = True
 
 
 def get_public_origin() -> str:

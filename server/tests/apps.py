@@ -4,6 +4,7 @@ from typing import Any, Protocol
 from apiflask import APIFlask
 from flask import has_app_context
 from flask.testing import FlaskClient
+from sqlalchemy import QueuePool
 from werkzeug.test import TestResponse
 
 from lacet.database import db
@@ -21,3 +22,8 @@ class IsolatedClient(FlaskClient):
         if has_app_context():
             db.session.expire_all()
         return response
+
+
+def count_checked_out_connections() -> int:
+    assert isinstance(db.engine.pool, QueuePool)
+    return db.engine.pool.checkedout()

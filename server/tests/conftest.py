@@ -11,6 +11,7 @@ import structlog
 from apiflask import APIFlask
 from celery.contrib.testing.worker import start_worker
 from flask.testing import FlaskClient
+from sqlalchemy import make_url
 from structlog.processors import LogfmtRenderer, format_exc_info
 
 from dev.databases import create_temporary_database, delete_redis_keys
@@ -32,7 +33,11 @@ from tests.accounts.fakes import (
 )
 from tests.apps import AppFactory, IsolatedClient
 from tests.builders import Headers, create_auth_headers, create_user
+from tests.devices import SimulatedDevice, create_device
+from tests.sockets import LOOPBACK_HOST, TcpProxy, run_proxy
 from tests.tiles.fakes import FakeTileSource
+
+DEFAULT_REDIS_PORT = 6379
 
 
 def pytest_configure() -> None:
@@ -57,7 +62,9 @@ def settings(database_url: str, tmp_path: Path) -> Settings:
         redis_key_prefix=f"lacet-test-{secrets.token_hex(6)}",
         secret_key=secrets.token_hex(),
         data_directory=tmp_path / "data",
-        smtp_host="127.0.0.1",
+        # The default is too short for a worker thread on a loaded machine.
+        map_task_timeout_s=60,
+        smtp_host=LOOPBACK_HOST,
         email_sender="Lacet <bonjour@example.com>",
         google_client_ids=[GOOGLE_CLIENT_ID],
         apple_client_id=APPLE_CLIENT_ID,
@@ -146,6 +153,16 @@ def auth_headers(user: User) -> Headers:
 
 
 @pytest.fixture
+def device(client: FlaskClient, user: User) -> SimulatedDevice:
+    return create_device(client, user)
+
+
+@pytest.fixture
+def other_user_device(client: FlaskClient) -> SimulatedDevice:
+    return create_device(client)
+
+
+@pytest.fixture
 def celery_worker(app: APIFlask) -> Iterator[None]:
     """A worker thread that consumes every queue through Redis."""
     with start_worker(get_celery_app(app), perform_ping_check=False):
@@ -156,5 +173,12 @@ def celery_worker(app: APIFlask) -> Iterator[None]:
 def closed_port() -> Iterator[int]:
     """A loopback port that refuses connections: it is reserved, but nothing listens on it."""
     with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
+        reserved_socket.bind((LOOPBACK_HOST, 0))
         yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def redis_proxy(settings: Settings) -> Iterator[TcpProxy]:
+    url = make_url(settings.redis_url)
+    with run_proxy((url.host or LOOPBACK_HOST, url.port or DEFAULT_REDIS_PORT)) as proxy:
+        yield proxy

@@ -5,6 +5,8 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from threading import Thread
 
+from sqlalchemy import make_url
+
 LOOPBACK_HOST = "127.0.0.1"
 
 # A host and a port, or the path of a Unix socket.
@@ -59,6 +61,19 @@ class TcpProxy:
         server = socket.socket(socket.AF_UNIX)
         server.connect(self._target)
         return server
+
+
+@contextmanager
+def run_proxy(target: SocketAddress) -> Iterator[TcpProxy]:
+    proxy = TcpProxy(target)
+    proxy.start()
+    yield proxy
+    proxy.stop()
+
+
+def replace_port(url: str, loopback_port: int) -> str:
+    redirected_url = make_url(url).set(host=LOOPBACK_HOST, port=loopback_port, query={})
+    return redirected_url.render_as_string(hide_password=False)
 
 
 def _forward_bytes(source: socket.socket, destination: socket.socket) -> None:

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, ConfigDict, EmailStr, Field, StringConstrai
 from lacet.accounts.email.codes import CODE_LENGTH
 from lacet.accounts.models import SocialProvider
 from lacet.enums import Language, Units
+from lacet.media.schemas import MediaKey
 from lacet.schemas import Omittable, Schema
 
 MAX_DISPLAY_NAME_LENGTH = 40
@@ -45,7 +46,7 @@ class AccountUpdate(Schema):
     """An omitted field is left unchanged. A null `photoKey` removes the photo."""
 
     display_name: Omittable[DisplayName] = None
-    photo_key: Annotated[str, Field(max_length=100)] | None = None
+    photo_key: MediaKey | None = None
     units: Omittable[Units] = None
 
 

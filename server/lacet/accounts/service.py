@@ -6,17 +6,17 @@ from lacet.accounts.email.codes import delete_code
 from lacet.accounts.models import DeviceSession, SocialIdentity, User
 from lacet.accounts.schemas import AccountUpdate
 from lacet.accounts.sessions import revoke_session
+from lacet.accounts.users import lock_user
 from lacet.clock import get_current_time
 from lacet.database import db
 from lacet.media.models import MediaKind
 from lacet.media.service import claim_media
 from lacet.routes.events import publish_sessions_revoked
-from lacet.routes.owner_lock import lock_owner
 from lacet.routes.purge import hide_user_routes
 
 
 def update_profile(user: User, update: AccountUpdate) -> None:
-    lock_owner(user.id)
+    lock_user(user.id)
     if "photo_key" in update.model_fields_set:
         user.photo_key = _claim_photo(user, update.photo_key)
     user.display_name = update.display_name or user.display_name

@@ -1,7 +1,5 @@
 """Keeps the search entry of a route consistent with the route."""
 
-import math
-
 import polyline
 from sqlalchemy import delete
 
@@ -9,7 +7,7 @@ from lacet.community.models import CommunityListing
 from lacet.database import db
 from lacet.geo.distance import Position, compute_distance_m
 from lacet.geo.geohash import encode_geohash
-from lacet.geo.track import simplify_line
+from lacet.geo.track import simplify_line, subsample_items
 from lacet.routes.enums import Visibility
 from lacet.routes.models import StoredRoute
 from lacet.routes.public_track import PublicTrack, build_public_track
@@ -41,6 +39,5 @@ def update_listing(route: StoredRoute) -> None:
 
 def _encode_preview(track: PublicTrack) -> str:
     diagonal_m = compute_distance_m(Position(*track.bbox[:2]), Position(*track.bbox[2:]))
-    *positions, finish = simplify_line(track.points, diagonal_m * PREVIEW_TOLERANCE_RATIO)
-    stride = math.ceil(len(positions) / MAX_PREVIEW_STEP_COUNT)
-    return polyline.encode([*positions[::stride], finish])
+    positions = simplify_line(track.points, diagonal_m * PREVIEW_TOLERANCE_RATIO)
+    return polyline.encode(subsample_items(positions, MAX_PREVIEW_STEP_COUNT))

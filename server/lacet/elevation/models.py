@@ -1,4 +1,3 @@
-from sqlalchemy import Double
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lacet.database import Base
@@ -12,8 +11,8 @@ class ElevationRaster(Base):
     id: Mapped[int] = mapped_column(primary_key=True)
     region: Mapped[str] = mapped_column(unique=True)
     path: Mapped[str]
-    resolution_m: Mapped[float] = mapped_column(Double)
-    west: Mapped[float] = mapped_column(Double)
-    south: Mapped[float] = mapped_column(Double)
-    east: Mapped[float] = mapped_column(Double)
-    north: Mapped[float] = mapped_column(Double)
+    resolution_m: Mapped[float]
+    west: Mapped[float]
+    south: Mapped[float]
+    east: Mapped[float]
+    north: Mapped[float]

@@ -1,9 +1,8 @@
 from pydantic import Field
 
 from lacet.geo.schemas import Coordinate
+from lacet.routes.schemas import MAX_POINT_COUNT
 from lacet.schemas import NumericSchema
-
-MAX_POINT_COUNT = 20_000
 
 
 class ElevationRequest(NumericSchema):

@@ -3,13 +3,24 @@ from functools import lru_cache
 
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from lacet.database import db
 from lacet.elevation.models import ElevationRaster
 from lacet.elevation.raster import Raster
 
 MAX_OPEN_RASTER_COUNT = 128
+
+SELECT_OVERLAPPING_RASTERS = (
+    select(ElevationRaster.id, ElevationRaster.path)
+    .where(
+        ElevationRaster.west <= bindparam("east"),
+        ElevationRaster.east >= bindparam("west"),
+        ElevationRaster.south <= bindparam("north"),
+        ElevationRaster.north >= bindparam("south"),
+    )
+    .order_by(ElevationRaster.resolution_m)
+)
 
 
 def sample_elevations(lon_lats: ArrayLike) -> NDArray[np.float64]:
@@ -35,16 +46,8 @@ def round_elevations(elevations_m: NDArray[np.float64]) -> list[float | None]:
 def _list_overlapping_rasters(lon_lats: NDArray[np.float64]) -> list[Raster]:
     west, south = lon_lats.min(axis=0).tolist()
     east, north = lon_lats.max(axis=0).tolist()
-    rows = db.session.execute(
-        select(ElevationRaster.id, ElevationRaster.path)
-        .where(
-            ElevationRaster.west <= east,
-            ElevationRaster.east >= west,
-            ElevationRaster.south <= north,
-            ElevationRaster.north >= south,
-        )
-        .order_by(ElevationRaster.resolution_m)
-    )
+    bounds = {"west": west, "south": south, "east": east, "north": north}
+    rows = db.session.execute(SELECT_OVERLAPPING_RASTERS, bounds)
     return [_open_raster(raster_id, path) for raster_id, path in rows]
 
 

@@ -5,7 +5,7 @@ from lacet.elevation.service import round_elevations, sample_elevations
 from lacet.map_data.task_rpc import SAMPLE_ELEVATIONS_TASK, reply_to_caller
 
 
-@shared_task(name=SAMPLE_ELEVATIONS_TASK, ignore_result=True)
+@shared_task(name=SAMPLE_ELEVATIONS_TASK)
 def handle_elevation_request(reply_key: str, request_json: str) -> None:
     request = ElevationRequest.model_validate_json(request_json)
     lon_lats = [(point.lon, point.lat) for point in request.points]

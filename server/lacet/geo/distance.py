@@ -3,7 +3,7 @@
 import math
 from typing import NamedTuple, Protocol
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, bindparam, func
 
 EARTH_RADIUS_M = 6_371_008.8
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
@@ -33,12 +33,14 @@ def compute_distance_m(start: LatLon, end: LatLon) -> float:
 
 
 def build_distance_expression(
-    lat: SQLColumnExpression[float], lon: SQLColumnExpression[float], center: LatLon
+    lat: SQLColumnExpression[float], lon: SQLColumnExpression[float]
 ) -> ColumnElement[float]:
-    """Return the SQL equivalent of `compute_distance_m`, from `center` to two columns."""
-    lat_term = func.power(func.sind((lat - center.lat) * 0.5), 2)
-    lon_term = func.power(func.sind((lon - center.lon) * 0.5), 2)
-    haversine = lat_term + func.cosd(lat) * math.cos(math.radians(center.lat)) * lon_term
+    """Return `compute_distance_m` in SQL, from the parameters `center_lat` and `center_lon`."""
+    center_lat = bindparam("center_lat", type_=Double[float]())
+    center_lon = bindparam("center_lon", type_=Double[float]())
+    lat_term = func.power(func.sind((lat - center_lat) * 0.5), 2)
+    lon_term = func.power(func.sind((lon - center_lon) * 0.5), 2)
+    haversine = lat_term + func.cosd(lat) * func.cosd(center_lat) * lon_term
     half_angle: ColumnElement[float] = func.asin(func.sqrt(func.least(haversine, 1)), type_=Double)
     return half_angle * (2 * EARTH_RADIUS_M)
 

@@ -4,11 +4,14 @@ import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate, pairwise
+from typing import TypeVar
 
 from shapely import LineString
 
 from lacet.geo.distance import METERS_PER_DEGREE, LatLon, Position, compute_distance_m
 from lacet.geo.schemas import Bbox, TrackPoint
+
+T = TypeVar("T")
 
 ELEVATION_HYSTERESIS_M = 3
 
@@ -76,3 +79,9 @@ def simplify_line(points: Sequence[LatLon], tolerance_m: float) -> list[Position
     line = LineString([(point.lon * lon_scale, point.lat) for point in points])
     simplified = line.simplify(tolerance_m / METERS_PER_DEGREE, preserve_topology=False)
     return [Position(lat=y, lon=x / lon_scale) for x, y in simplified.coords]
+
+
+def subsample_items(items: Sequence[T], max_step_count: int) -> list[T]:
+    """Keep at most `max_step_count` + 1 evenly spaced items, the first and last among them."""
+    stride = max(1, math.ceil((len(items) - 1) / max_step_count))
+    return [*items[:-1:stride], *items[-1:]]

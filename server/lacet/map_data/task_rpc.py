@@ -12,7 +12,6 @@ from flask import Response, current_app, jsonify
 from pydantic import BaseModel
 from pydantic_core import to_json
 
-from lacet.database import db
 from lacet.errors import ApiError, ErrorCode, ServiceError
 from lacet.jobs import MAP_DATA_QUEUE, get_celery_app
 from lacet.redis_client import REDIS_TIMEOUT_S, build_redis_key, get_redis
@@ -30,9 +29,6 @@ def call_task(task_name: str, request: BaseModel) -> Response:
     """Send the task by name, so that web workers import neither SciPy nor GDAL."""
     timeout_s = get_settings().map_task_timeout_s
     reply_key = build_redis_key("task-reply", uuid4())
-    # Returns the connection that authenticated the request to the pool during the wait.
-    db.session.close()
-
     task = get_celery_app(current_app).signature(task_name, (reply_key, request.model_dump_json()))
     task.apply_async(
         queue=MAP_DATA_QUEUE, expires=timeout_s, soft_time_limit=timeout_s, ignore_result=True

@@ -12,6 +12,8 @@ from lacet.media.models import MediaKind
 
 MAX_UPLOAD_SIZE_BYTES = 10 * 1024**2
 MAX_GPX_SIZE_BYTES = 5 * 1024**2
+# Up to the root element's start tag. Expat takes quadratic time on a longer unfinished token.
+MAX_GPX_PROLOG_BYTES = 256 * 1024
 MAX_PHOTO_PIXEL_COUNT = 50_000_000
 MAX_PHOTO_SIDE_PX = 2048
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -72,7 +74,9 @@ def _validate_gpx(content: bytes) -> None:
     """Read only the root element: the file is stored for its owner, and never interpreted."""
     message = "file must be a JPEG, PNG or WebP photo, or a GPX document"
     try:
-        _, root = next(iterparse(BytesIO(content.lstrip()), events=["start"]))
+        _, root = next(
+            iterparse(BytesIO(content[:MAX_GPX_PROLOG_BYTES].lstrip()), events=["start"])
+        )
     except (ParseError, ValueError, LookupError) as error:
         raise ServiceError(ErrorCode.MEDIA_INVALID, message) from error
     if root.tag.rpartition("}")[2] != "gpx":

@@ -6,13 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
+from lacet.accounts.users import lock_user
 from lacet.clock import get_current_time
 from lacet.database import db
 from lacet.errors import ErrorCode, ServiceError
 from lacet.media.models import Media, MediaKind
 from lacet.media.sanitizing import sanitize_upload
-from lacet.media.storage import write_file
-from lacet.routes.owner_lock import lock_owner
+from lacet.media.storage import delete_file, write_file
 from lacet.settings import get_settings
 
 KEY_SIZE_BYTES = 16
@@ -28,11 +28,17 @@ def store_upload(owner_id: UUID, content: bytes) -> str:
         kind=upload.kind,
         size_bytes=len(upload.content),
     )
-    lock_owner(owner_id)
-    _enforce_quota(owner_id, media.size_bytes)
+    # Before the transaction, so that slow storage holds neither a connection nor the user's lock.
     write_file(media, upload.content)
-    db.session.add(media)
-    db.session.commit()
+    try:
+        lock_user(owner_id)
+        _enforce_quota(owner_id, media.size_bytes)
+        db.session.add(media)
+        db.session.commit()
+    except Exception:
+        db.session.rollback()
+        delete_file(media)
+        raise
     return media.key
 
 

@@ -29,7 +29,8 @@ def write_file(media: Media, content: bytes) -> None:
 
 
 def delete_file(media: Media) -> None:
-    _get_file_store().delete_file(_build_path(media))
+    with _report_outage():
+        _get_file_store().delete_file(_build_path(media))
 
 
 def delete_user_files(user_id: UUID) -> None:

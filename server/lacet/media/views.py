@@ -6,14 +6,12 @@ from lacet.media.downloads import GPX_MEDIA_TYPE, JPEG_MEDIA_TYPE, send_media
 from lacet.media.sanitizing import MAX_UPLOAD_SIZE_BYTES
 from lacet.media.schemas import MediaUpload, MediaUploadForm
 from lacet.media.service import store_upload
-from lacet.media.url_converters import register_identifier_converter
 from lacet.openapi import JsonObject
 from lacet.rate_limits import enforce_rate_limit
 from lacet.routes.access import Viewer
 from lacet.settings import get_settings
 
 blueprint = APIBlueprint("media", __name__)
-blueprint.record_once(register_identifier_converter)
 
 CACHE_LIFETIME_S = 86_400
 MULTIPART_OVERHEAD_BYTES = 10_000
@@ -23,7 +21,7 @@ FILE_RESPONSES: dict[int | str, JsonObject] = {
 
 
 @blueprint.before_request
-def set_body_size_limit() -> None:
+def limit_body_size() -> None:
     request.max_content_length = MAX_UPLOAD_SIZE_BYTES + MULTIPART_OVERHEAD_BYTES
 
 

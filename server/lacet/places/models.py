@@ -1,4 +1,4 @@
-from sqlalchemy import Double, Index, Text
+from sqlalchemy import Index, Text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,10 +19,10 @@ class IndexedPlace(Base):
     normalized_name: Mapped[str]
     lexemes: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     kind: Mapped[PlaceKind]
-    lat: Mapped[float] = mapped_column(Double)
-    lon: Mapped[float] = mapped_column(Double)
+    lat: Mapped[float]
+    lon: Mapped[float]
     elevation_m: Mapped[int | None]
-    importance: Mapped[float] = mapped_column(Double)
+    importance: Mapped[float]
 
 
 class PlaceWord(Base):

@@ -10,7 +10,7 @@ from lacet.media.service import claim_media, extend_media_retention
 from lacet.routes.enums import RouteKind, Sport
 from lacet.routes.models import StoredRoute
 from lacet.routes.privacy_trim import Track
-from lacet.routes.schemas import RouteDeletion, RouteWrite, Waypoint
+from lacet.routes.schemas import RouteChange, RouteDeletion, RouteWrite, Waypoint
 
 POINTS_ADAPTER = TypeAdapter(list[TrackPoint])
 WAYPOINTS_ADAPTER = TypeAdapter(list[Waypoint])
@@ -23,7 +23,7 @@ def load_track(route: StoredRoute) -> Track:
     )
 
 
-def apply_content(route: StoredRoute, change: RouteWrite | RouteDeletion) -> None:
+def apply_content(route: StoredRoute, change: RouteChange) -> None:
     # Media that this change detaches must outlast the offline devices that still name them.
     extend_media_retention([key for key in (route.file_key, *route.photo_keys) if key])
     route.content_edit_id = change.content_edit_ids[-1]

@@ -60,13 +60,16 @@ def _start_segment(point: TrackPoint) -> TrackPoint:
 def _find_cut_point(
     hidden: TrackPoint, other: TrackPoint, is_visible: Callable[[TrackPoint], bool]
 ) -> TrackPoint | None:
-    """Return the first visible point of the step, so that a long step is cut and not dropped."""
+    """Find where the step becomes visible, so that a long step is cut and not dropped."""
     step_distance_m = compute_distance_m(hidden, other)
-    candidates = (
-        _interpolate_point(hidden, other, offset_m / step_distance_m)
-        for offset_m in range(CUT_RESOLUTION_M, int(step_distance_m), CUT_RESOLUTION_M)
-    )
-    return next(filter(is_visible, candidates), None)
+
+    def build_candidate(offset_m: int) -> TrackPoint:
+        return _interpolate_point(hidden, other, offset_m / step_distance_m)
+
+    offsets_m = range(CUT_RESOLUTION_M, int(step_distance_m), CUT_RESOLUTION_M)
+    # Even if visibility is not monotonic, bisection stops only on an offset that it found visible.
+    index = bisect_left(offsets_m, True, key=lambda offset_m: is_visible(build_candidate(offset_m)))
+    return build_candidate(offsets_m[index]) if index < len(offsets_m) else None
 
 
 def _interpolate_point(start: TrackPoint, end: TrackPoint, fraction: float) -> TrackPoint:

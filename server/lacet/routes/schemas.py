@@ -81,6 +81,9 @@ class RouteWrite(RouteVersion):
         return self
 
 
+RouteChange = RouteWrite | RouteDeletion
+
+
 class Route(RouteWrite):
     """The owner's view. A tombstone (`deleted`) has no track or media, and may have no name."""
 

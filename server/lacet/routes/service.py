@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from lacet.accounts.models import User
+from lacet.accounts.users import lock_user
 from lacet.community.listings import update_listing
 from lacet.database import db
 from lacet.enums import Language
@@ -22,13 +23,10 @@ from lacet.routes.content import apply_content, clear_content, load_track
 from lacet.routes.enums import Visibility
 from lacet.routes.events import publish_routes_changed
 from lacet.routes.models import RecordedEdit, StoredRoute, StoredTrack
-from lacet.routes.owner_lock import lock_owner
-from lacet.routes.schemas import RouteDeletion, RouteWrite
+from lacet.routes.schemas import RouteChange, RouteWrite
 from lacet.routes.serialization import build_route_without_track
 
 SHARE_TOKEN_SIZE_BYTES = 16
-
-RouteChange = RouteWrite | RouteDeletion
 
 
 @dataclass(frozen=True)
@@ -45,7 +43,7 @@ def save_route(
     The owner's row stays locked until the commit, so revision order is commit order.
     `language` names a conflict copy.
     """
-    owner = lock_owner(owner_id)
+    owner = lock_user(owner_id)
     route = db.session.get(StoredRoute, route_id, with_for_update=True, populate_existing=True)
     if route is None:
         result = SaveResult(_create_route(owner, route_id, change), has_conflict=False)
@@ -75,8 +73,11 @@ def _create_route(owner: User, route_id: UUID, change: RouteChange) -> StoredRou
 
 
 def _merge_change(route: StoredRoute, change: RouteChange, language: Language) -> SaveResult:
+    last_edit_ids = change.content_edit_ids[-1], change.visibility_edit_ids[-1]
     recorded_ids = db.session.scalars(
-        select(RecordedEdit.edit_id).where(RecordedEdit.route_id == route.id)
+        select(RecordedEdit.edit_id).where(
+            RecordedEdit.route_id == route.id, RecordedEdit.edit_id.in_(last_edit_ids)
+        )
     ).all()
     previous_edit_ids = route.content_edit_id, route.visibility_edit_id
 

@@ -12,6 +12,7 @@ from lacet.routes.changes import list_changes
 from lacet.routes.events import open_event_stream
 from lacet.routes.schemas import (
     Route,
+    RouteChange,
     RouteChanges,
     RouteChangesQuery,
     RouteConflict,
@@ -19,7 +20,7 @@ from lacet.routes.schemas import (
     RouteWrite,
 )
 from lacet.routes.serialization import serialize_route
-from lacet.routes.service import RouteChange, save_route
+from lacet.routes.service import save_route
 
 blueprint = APIBlueprint("routes", __name__)
 

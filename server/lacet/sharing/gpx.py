@@ -14,7 +14,7 @@ def write_gpx(name: str, description: str, points: Sequence[TrackPoint]) -> byte
     """Return a GPX 1.1 document with one track, and no timestamps."""
     track = GPXTrack(name, description or None)
     track.segments = [
-        GPXTrackSegment([GPXTrackPoint(point.lat, point.lon, point.ele) for point in segment])
+        GPXTrackSegment([_build_gpx_point(point) for point in segment])
         for segment in split_segments(points)
     ]
     gpx = GPX()
@@ -22,3 +22,8 @@ def write_gpx(name: str, description: str, points: Sequence[TrackPoint]) -> byte
     gpx.name = name
     gpx.tracks = [track]
     return XML_ILLEGAL_CHARACTERS.sub("", gpx.to_xml(version="1.1")).encode()
+
+
+def _build_gpx_point(point: TrackPoint) -> GPXTrackPoint:
+    """GPX allows a longitude of -180 but not of 180."""
+    return GPXTrackPoint(point.lat, -180 if point.lon == 180 else point.lon, point.ele)

@@ -10,7 +10,7 @@ from PIL import Image, ImageDraw, ImageFont
 from shapely import LineString
 
 from lacet.geo.schemas import TrackPoint
-from lacet.geo.track import compute_bbox, simplify_line, split_segments
+from lacet.geo.track import compute_bbox, simplify_line, split_segments, subsample_items
 from lacet.sharing.fonts import FONT_PATHS
 from lacet.sharing.formatting import format_distance
 from lacet.sharing.scales import compute_round_step
@@ -25,6 +25,9 @@ START_COLOR = "#1F7349"
 TEXT_COLOR = "#1B211E"
 LEGEND_COLOR = "#FFFFFFE6"
 JPEG_QUALITY = 84
+# Drawing time is proportional to these. A real track stays below both once it is simplified.
+MAX_DRAWN_GAP_COUNT = 500
+MAX_DRAWN_STEP_COUNT = 2_000
 
 # Pillow does not antialias shapes, so the overlay is drawn larger and then reduced.
 # The sizes below are in pixels of that larger overlay.
@@ -64,6 +67,23 @@ def render_map_picture(
     return buffer.getvalue()
 
 
+def project_track(viewport: Viewport, points: Sequence[TrackPoint]) -> list[list[Pixel]]:
+    """Return one simplified line per segment, in pixels of the overlay."""
+    segments = [segment for segment in split_segments(points) if len(segment) > 1]
+    lines = [
+        [
+            _scale_to_overlay(viewport.project_position(position))
+            for position in simplify_line(segment, tolerance_m=viewport.meters_per_pixel)
+        ]
+        for segment in subsample_items(segments, MAX_DRAWN_GAP_COUNT)
+    ]
+    vertex_count = sum(map(len, lines))
+    return [
+        subsample_items(line, math.ceil(MAX_DRAWN_STEP_COUNT * len(line) / vertex_count))
+        for line in lines
+    ]
+
+
 def _paste_tiles(picture: Image.Image, viewport: Viewport, tile_source: TileSource) -> None:
     indexes = viewport.list_tiles()
     with ThreadPoolExecutor() as executor:
@@ -78,14 +98,7 @@ def _paste_tiles(picture: Image.Image, viewport: Viewport, tile_source: TileSour
 def _draw_track(
     draw: ImageDraw.ImageDraw, viewport: Viewport, points: Sequence[TrackPoint]
 ) -> None:
-    lines = [
-        [
-            _scale_to_overlay(viewport.project_position(position))
-            for position in simplify_line(segment, tolerance_m=viewport.meters_per_pixel)
-        ]
-        for segment in split_segments(points)
-        if len(segment) > 1
-    ]
+    lines = project_track(viewport, points)
     for color, width in (("white", CASING_WIDTH), (ROUTE_COLOR, ROUTE_WIDTH)):
         for line in lines:
             draw.line(line, color, width)

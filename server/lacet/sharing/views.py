@@ -13,7 +13,6 @@ from lacet.community.public_routes import RouteNotAvailableError, get_public_rou
 from lacet.community.schemas import PublicRoute
 from lacet.database import db
 from lacet.media.downloads import JPEG_MEDIA_TYPE, send_gpx, send_media
-from lacet.media.url_converters import register_identifier_converter
 from lacet.rate_limits import enforce_rate_limit
 from lacet.routes.access import Viewer
 from lacet.settings import get_settings
@@ -32,7 +31,6 @@ blueprint = APIBlueprint(
     static_folder="static",
     static_url_path="/share-assets",
 )
-blueprint.record_once(register_identifier_converter)
 blueprint.add_app_template_filter(format_distance, "distance")
 blueprint.add_app_template_filter(format_elevation, "elevation")
 

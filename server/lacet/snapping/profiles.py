@@ -10,8 +10,8 @@ from typing import NamedTuple
 Tags = Mapping[str, str]
 
 FORBIDDEN = math.inf
-LAST_RESORT = 10.0
-PUSHING_BIKE = 4.0
+AVOIDED_WAY_COST = 10.0
+DISMOUNT_COST = 4.0
 
 
 class HighwayCosts(NamedTuple):
@@ -22,9 +22,9 @@ class HighwayCosts(NamedTuple):
 # Values missing here, such as motorway, via_ferrata and construction, are never routed.
 HIGHWAY_COSTS = {
     "path": HighwayCosts(foot=1.0, bike=2.5),
-    "footway": HighwayCosts(foot=1.0, bike=PUSHING_BIKE),
+    "footway": HighwayCosts(foot=1.0, bike=DISMOUNT_COST),
     "pedestrian": HighwayCosts(foot=1.0, bike=2.0),
-    "steps": HighwayCosts(foot=1.1, bike=2 * LAST_RESORT),
+    "steps": HighwayCosts(foot=1.1, bike=2 * AVOIDED_WAY_COST),
     "bridleway": HighwayCosts(foot=1.1, bike=2.5),
     "track": HighwayCosts(foot=1.05, bike=1.3),
     "cycleway": HighwayCosts(foot=1.3, bike=1.0),
@@ -36,7 +36,7 @@ HIGHWAY_COSTS = {
     "tertiary": HighwayCosts(foot=1.9, bike=1.1),
     "secondary": HighwayCosts(foot=2.4, bike=1.3),
     "primary": HighwayCosts(foot=3.0, bike=1.8),
-    "trunk": HighwayCosts(foot=LAST_RESORT, bike=5.0),
+    "trunk": HighwayCosts(foot=AVOIDED_WAY_COST, bike=5.0),
 }
 
 ALLOWED_ACCESS = {"yes", "designated", "permissive"}
@@ -80,18 +80,18 @@ def build_way_profile(tags: Tags) -> WayProfile | None:
 def _compute_foot_cost(tags: Tags, highway_cost: float) -> float:
     if _get_most_specific_value(tags, "foot", "access") in DENIED_ACCESS:
         return FORBIDDEN
-    return LAST_RESORT if _is_alpine(tags) else highway_cost
+    return AVOIDED_WAY_COST if _is_alpine(tags) else highway_cost
 
 
 def _compute_bike_cost(tags: Tags, highway_cost: float) -> float:
     if _get_most_specific_value(tags, "bicycle", "vehicle", "access") in DENIED_ACCESS:
         return FORBIDDEN
     if _is_alpine(tags):
-        return LAST_RESORT**2
+        return AVOIDED_WAY_COST**2
     if tags.get("sac_scale") in MOUNTAIN_SAC_SCALES:
-        return max(highway_cost, LAST_RESORT)
+        return max(highway_cost, AVOIDED_WAY_COST)
     if tags.get("bicycle") == "dismount":
-        return max(highway_cost, PUSHING_BIKE)
+        return max(highway_cost, DISMOUNT_COST)
     if tags.get("bicycle") in ALLOWED_ACCESS and tags["highway"] in {"path", "footway"}:
         return HIGHWAY_COSTS["cycleway" if tags["bicycle"] == "designated" else "track"].bike
     return highway_cost

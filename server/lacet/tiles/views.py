@@ -6,7 +6,6 @@ from flask import Response, request
 
 from lacet.accounts.authentication import bearer_auth
 from lacet.adapters import get_adapters
-from lacet.database import db
 from lacet.errors import ErrorCode, ServiceError
 from lacet.openapi import JsonObject, describe_errors
 from lacet.tiles.schemas import MapStyle
@@ -60,8 +59,6 @@ def get_tile(z: int, x: int, y: int) -> Response:
 
 
 def _fetch_tile(index: TileIndex) -> Tile | None:
-    # Returns the connection that authenticated the request to the pool during the download.
-    db.session.close()
     try:
         return get_adapters().tile_source.fetch_tile(index)
     except TileSourceError as error:

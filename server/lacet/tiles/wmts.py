@@ -21,10 +21,10 @@ class WmtsTileSource:
     def __init__(self, url_template: str, attribution: str) -> None:
         self.metadata = TileSourceMetadata(
             attribution=attribution,
-            # Mainland France, whole on a phone's screen.
+            # Mainland France. A lower zoom would draw tile level 5, which SCAN 25 lacks.
             center_lat=46.6,
             center_lon=2.4,
-            default_zoom=4.3,
+            default_zoom=4.6,
             average_tile_bytes=40_000,
         )
         self._url_template = url_template

@@ -1,40 +1,37 @@
 import pytest
-from flask.testing import FlaskClient
 from werkzeug.test import TestResponse
 
+from tests.devices import SimulatedDevice, create_device
 from tests.media.builders import upload_photo, upload_profile_photo
-from tests.responses import get_error
-from tests.routes.builders import SimulatedDevice, create_device, read_json
+from tests.responses import get_error, read_json
 
 
 def patch_account(device: SimulatedDevice, **changes: object) -> TestResponse:
     return device.client.patch("/account", json=changes, headers=device.headers)
 
 
-def test_units_reach_other_devices(client: FlaskClient) -> None:
-    phone = create_device(client)
-    tablet = create_device(client, phone.user)
+def test_units_reach_other_devices(device: SimulatedDevice) -> None:
+    tablet = create_device(device.client, device.user)
 
-    patch_account(phone, units="imperial")
+    patch_account(device, units="imperial")
 
     assert read_json(tablet.get("/account"))["units"] == "imperial"
 
 
-def test_display_name_is_trimmed(client: FlaskClient) -> None:
-    response = patch_account(create_device(client), displayName="  Maëlle ")
+def test_display_name_is_trimmed(device: SimulatedDevice) -> None:
+    response = patch_account(device, displayName="  Maëlle ")
 
     assert read_json(response)["displayName"] == "Maëlle"
 
 
 @pytest.mark.parametrize("display_name", ["", "   ", "a" * 41])
-def test_blank_or_long_display_name_is_refused(client: FlaskClient, display_name: str) -> None:
-    response = patch_account(create_device(client), displayName=display_name)
+def test_blank_or_long_display_name_is_refused(device: SimulatedDevice, display_name: str) -> None:
+    response = patch_account(device, displayName=display_name)
 
     assert get_error(response) == (422, "validation_failed")
 
 
-def test_omitted_fields_are_unchanged(client: FlaskClient) -> None:
-    device = create_device(client)
+def test_omitted_fields_are_unchanged(device: SimulatedDevice) -> None:
     patch_account(device, displayName="Lou", units="imperial")
     photo_key = upload_profile_photo(device)
 
@@ -44,16 +41,17 @@ def test_omitted_fields_are_unchanged(client: FlaskClient) -> None:
     assert expected_fields.items() <= account.items()
 
 
-def test_null_photo_key_removes_photo(client: FlaskClient) -> None:
-    device = create_device(client)
+def test_null_photo_key_removes_photo(device: SimulatedDevice) -> None:
     upload_profile_photo(device)
 
     assert read_json(patch_account(device, photoKey=None))["photoKey"] is None
 
 
-def test_photo_of_another_user_is_refused(client: FlaskClient) -> None:
-    photo_key = upload_photo(create_device(client))
+def test_photo_of_another_user_is_refused(
+    device: SimulatedDevice, other_user_device: SimulatedDevice
+) -> None:
+    photo_key = upload_photo(other_user_device)
 
-    response = patch_account(create_device(client), photoKey=photo_key)
+    response = patch_account(device, photoKey=photo_key)
 
     assert get_error(response) == (422, "media_not_owned")

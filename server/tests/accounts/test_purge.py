@@ -25,6 +25,7 @@ from tests.accounts.requests import (
     request_email_code,
     submit_social_sign_in,
 )
+from tests.devices import SimulatedDevice, create_device
 from tests.media.builders import (
     GPX_CONTENT,
     list_stored_keys,
@@ -33,7 +34,6 @@ from tests.media.builders import (
     upload_profile_photo,
 )
 from tests.responses import get_error
-from tests.routes.builders import SimulatedDevice, create_device
 
 ANONYMOUS_USER_COLUMNS = {
     "id",

@@ -1,7 +1,8 @@
 from lacet.geo.distance import Position
 from lacet.geo.geohash import encode_geohash
+from tests.devices import SimulatedDevice
 from tests.geo.builders import ORIGIN
-from tests.routes.builders import Json, SimulatedDevice, read_json
+from tests.responses import Json, read_json
 
 
 def search_community(device: SimulatedDevice, center: Position = ORIGIN, **query: object) -> Json:

@@ -4,15 +4,16 @@ import polyline
 import pytest
 from flask.testing import FlaskClient
 
-from lacet.community.search import PAGE_SIZE
+from lacet.community.nearest import PAGE_SIZE
 from lacet.geo.distance import Position
 from lacet.geo.schemas import TrackPoint
 from tests.builders import create_user
 from tests.community.builders import search_community
+from tests.devices import SimulatedDevice, create_device
 from tests.geo.builders import ORIGIN, build_point
 from tests.media.builders import upload_profile_photo
-from tests.responses import get_error
-from tests.routes.builders import Json, SimulatedDevice, create_device, edit_content
+from tests.responses import Json, get_error
+from tests.routes.builders import edit_content
 
 CENTERS = {
     "inside a cell": ORIGIN,

@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from pathlib import Path
 
 import pytest
 from apiflask import APIFlask
@@ -7,15 +8,18 @@ from sqlalchemy import select
 
 from dev.accounts import FIXED_CODE
 from dev.app import create_dev_app
-from dev.seed import seed_accounts
-from dev.settings import DEMO_REGION_DIRECTORY
+from dev.seed import DEMO_REGION_NAME, import_demo_region, seed_accounts
+from dev.settings import DEMO_RASTER_PATH, DEMO_REGION_DIRECTORY
 from lacet.database import db
+from lacet.elevation.models import ElevationRaster
+from lacet.map_data.elevation_import import import_elevation_raster
 from lacet.routes.enums import RouteKind, Sport, Visibility
 from lacet.routes.models import StoredRoute
 from lacet.settings import Settings
 from tests.accounts.requests import EMAIL, parse_session, request_email_code, submit_email_code
 from tests.builders import build_bearer_headers
-from tests.routes.builders import read_json
+from tests.map_data.builders import write_raster
+from tests.responses import read_json
 
 LIBRARY_EMAIL = "camille@example.com"
 
@@ -47,6 +51,24 @@ def test_repeated_seed_publishes_each_demo_route_once() -> None:
     is_public = StoredRoute.visibility == Visibility.PUBLIC
     names = db.session.scalars(select(StoredRoute.name).where(is_public)).all()
     assert len(names) == len(set(names)) == len(list(DEMO_REGION_DIRECTORY.glob("routes/*.gpx")))
+
+
+@pytest.mark.usefixtures("app")
+def test_raster_is_not_imported_twice() -> None:
+    raster_id = import_elevation_raster(DEMO_REGION_NAME, DEMO_RASTER_PATH).id
+
+    import_demo_region()
+
+    assert db.session.scalars(select(ElevationRaster.id)).one() == raster_id
+
+
+@pytest.mark.usefixtures("app")
+def test_raster_is_imported_again_after_the_clone_moves(tmp_path: Path) -> None:
+    import_elevation_raster(DEMO_REGION_NAME, write_raster(tmp_path / "elevation.tif", [[900]]))
+
+    import_demo_region()
+
+    assert db.session.scalars(select(ElevationRaster.path)).one() == str(DEMO_RASTER_PATH)
 
 
 def test_mailbox_lists_newest_email_of_recipient_first(client: FlaskClient) -> None:

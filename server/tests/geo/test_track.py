@@ -1,7 +1,7 @@
 import pytest
 
 from lacet.geo.distance import Position, compute_distance_m
-from lacet.geo.track import compute_bbox, compute_track_stats, simplify_line
+from lacet.geo.track import compute_bbox, compute_track_stats, simplify_line, subsample_items
 from tests.geo.builders import build_northward_track, build_point
 
 
@@ -55,3 +55,10 @@ def test_simplification_keeps_only_deviations_above_the_tolerance() -> None:
     _, kept_position, _ = simplify_line(points, tolerance_m=5)
 
     assert kept_position == pytest.approx((corner.lat, corner.lon))
+
+
+@pytest.mark.parametrize(
+    ("item_count", "expected_items"), [(0, []), (1, [0]), (4, [0, 1, 2, 3]), (9, [0, 3, 6, 8])]
+)
+def test_subsampling_keeps_both_ends(item_count: int, expected_items: list[int]) -> None:
+    assert subsample_items(range(item_count), max_step_count=3) == expected_items

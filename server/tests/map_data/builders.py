@@ -12,13 +12,12 @@ from numpy.typing import ArrayLike
 from osmium.osm import mutable
 from rasterio.transform import from_bounds
 
-from lacet.geo.distance import Position
 from lacet.map_data.osm_import import import_osm_extract
 from lacet.snapping.projection import LocalProjection
+from tests.geo.builders import ORIGIN
 
 Offset = tuple[float, float]
 
-ORIGIN = Position(lat=45.01, lon=6.01)
 PROJECTION = LocalProjection(ORIGIN)
 NO_DATA = -32768
 
@@ -31,11 +30,6 @@ class OsmNode(NamedTuple):
 class OsmWay(NamedTuple):
     offsets: tuple[Offset, ...]
     tags: dict[str, str]
-
-
-def build_position(offset: Offset) -> Position:
-    lon, lat = PROJECTION.unproject_points(offset).tolist()
-    return Position(lat, lon)
 
 
 def build_way(*offsets: Offset, **tags: str) -> OsmWay:
@@ -58,7 +52,7 @@ def write_extract(
     with osmium.SimpleWriter(path, overwrite=True) as writer:
         for node_id, node in enumerate(nodes, start=1):
             if node.offset not in missing_offsets:
-                lat, lon = build_position(node.offset)
+                lon, lat = PROJECTION.unproject_points(node.offset).tolist()
                 writer.add_node(mutable.Node(id=node_id, location=(lon, lat), tags=node.tags))
         for way_id, way in enumerate(ways, start=1):
             way_node_ids = [node_ids[offset] for offset in way.offsets]

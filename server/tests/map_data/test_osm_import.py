@@ -11,8 +11,8 @@ from lacet.places.enums import PlaceKind
 from lacet.places.service import search_places
 from lacet.snapping.service import snap_leg
 from tests.builders import Headers
+from tests.geo.builders import ORIGIN
 from tests.map_data.builders import (
-    ORIGIN,
     OsmWay,
     build_node,
     build_way,

@@ -12,7 +12,8 @@ from lacet.map_data.elevation_import import import_elevation_raster
 from lacet.redis_client import build_redis_key, get_redis
 from tests.apps import AppFactory
 from tests.builders import Headers
-from tests.map_data.builders import ORIGIN, write_raster
+from tests.geo.builders import ORIGIN
+from tests.map_data.builders import write_raster
 from tests.responses import get_error
 
 

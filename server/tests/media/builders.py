@@ -4,7 +4,8 @@ from PIL import Image
 from werkzeug.test import TestResponse
 
 from lacet.settings import get_settings
-from tests.routes.builders import SimulatedDevice, read_json
+from tests.devices import SimulatedDevice
+from tests.responses import read_json
 
 GPX_CONTENT = b'<?xml version="1.0"?><gpx xmlns="http://www.topografix.com/GPX/1/1"><trk/></gpx>'
 

@@ -12,9 +12,9 @@ from lacet.accounts.models import User
 from lacet.media.file_stores import DirectoryFileStore, FileStore, S3FileStore
 from lacet.media.settings import MediaSettings
 from tests.apps import AppFactory
+from tests.devices import create_device
 from tests.media.builders import GPX_CONTENT, post_file, upload_file
 from tests.responses import get_error
-from tests.routes.builders import create_device
 
 BUCKET_NAME = "lacet-test"
 MISSING_FILE_PATTERN = "No such file|NoSuchKey"

@@ -6,8 +6,16 @@ from PIL import ExifTags, Image
 
 from lacet.accounts.models import User
 from lacet.errors import ServiceError
-from lacet.media.sanitizing import MAX_GPX_SIZE_BYTES, MAX_UPLOAD_SIZE_BYTES, sanitize_upload
+from lacet.media.sanitizing import (
+    MAX_GPX_PROLOG_BYTES,
+    MAX_GPX_SIZE_BYTES,
+    MAX_UPLOAD_SIZE_BYTES,
+    sanitize_upload,
+)
+from lacet.media.service import store_upload
+from tests.accounts.requests import delete_account
 from tests.apps import AppFactory
+from tests.devices import SimulatedDevice, create_device
 from tests.media.builders import (
     GPX_CONTENT,
     build_photo,
@@ -17,7 +25,7 @@ from tests.media.builders import (
     upload_photo,
 )
 from tests.responses import get_error
-from tests.routes.builders import SimulatedDevice, build_route, create_device
+from tests.routes.builders import build_route
 
 INVALID_CONTENTS = {
     "empty": b"",
@@ -27,6 +35,7 @@ INVALID_CONTENTS = {
     "truncated JPEG": build_photo((800, 600))[:1_000],
     "too many pixels": build_photo((8_000, 8_000), "PNG", mode="1"),
     "GPX with entities": b'<!DOCTYPE gpx [<!ENTITY name "Lac">]><gpx>&name;</gpx>',
+    "oversized prolog": b"<!--" + b" " * MAX_GPX_PROLOG_BYTES + b"--><gpx/>",
     "unknown encoding": b'<?xml version="1.0" encoding="unknown"?><gpx/>',
 }
 
@@ -133,6 +142,25 @@ def test_quota_applies_to_each_user(create_test_app: AppFactory, user: User) -> 
 
     assert get_error(post_file(device, GPX_CONTENT)) == (422, "media_quota_exceeded")
     assert post_file(create_device(client), GPX_CONTENT).status_code == 201
+
+
+def test_upload_over_the_quota_leaves_no_file(create_test_app: AppFactory, user: User) -> None:
+    device = create_device(create_test_app(media_quota_bytes=0).test_client(), user)
+
+    post_file(device, GPX_CONTENT)
+
+    assert list_stored_keys() == set()
+
+
+def test_upload_authenticated_before_the_account_deletion_leaves_no_file(
+    device: SimulatedDevice,
+) -> None:
+    delete_account(device.client, device.headers)
+
+    with pytest.raises(ServiceError, match="account_deleted"):
+        store_upload(device.user.id, GPX_CONTENT)
+
+    assert list_stored_keys() == set()
 
 
 def test_route_cannot_name_the_upload_of_another_user(

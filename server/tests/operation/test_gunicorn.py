@@ -1,8 +1,5 @@
 """The production entry point in a real gevent worker."""
 
-import socket
-import subprocess
-import sys
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
@@ -14,7 +11,8 @@ from pathlib import Path
 import httpx
 import pytest
 
-from dev.settings import DEV_VARIABLE_DEFAULTS, SERVER_DIRECTORY
+from dev.settings import DEV_VARIABLE_DEFAULTS
+from tests.processes import Process, run_gunicorn
 from tests.sockets import LOOPBACK_HOST
 
 TIMEOUT_S = 120
@@ -22,13 +20,13 @@ TIMEOUT_S = 120
 
 @dataclass(frozen=True)
 class Server:
-    process: subprocess.Popen[bytes]
+    process: Process
     client: httpx.Client
     log_path: Path
 
 
 @contextmanager
-def run_gunicorn(log_directory: Path, **variables: str) -> Iterator[Server]:
+def run_production_server(log_directory: Path, **variables: str) -> Iterator[Server]:
     environment = {
         **DEV_VARIABLE_DEFAULTS,
         **environ,
@@ -38,27 +36,18 @@ def run_gunicorn(log_directory: Path, **variables: str) -> Iterator[Server]:
     }
     log_path = log_directory / "gunicorn.log"
     with (
-        socket.create_server((LOOPBACK_HOST, 0)) as listener,
         log_path.open("wb") as log_file,
-        subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", "-b", f"fd://{listener.fileno()}", "lacet.wsgi:app"],
-            cwd=SERVER_DIRECTORY,
-            env=environment,
-            pass_fds=[listener.fileno()],
-            stderr=log_file,
-        ) as process,
+        run_gunicorn("lacet.wsgi:app", environment, log_file) as (process, base_url),
+        httpx.Client(base_url=base_url, timeout=TIMEOUT_S, trust_env=False) as client,
     ):
-        base_url = f"http://{LOOPBACK_HOST}:{listener.getsockname()[1]}"
-        try:
-            with httpx.Client(base_url=base_url, timeout=TIMEOUT_S, trust_env=False) as client:
-                yield Server(process, client, log_path)
-        finally:
-            process.terminate()
+        yield Server(process, client, log_path)
 
 
 @pytest.fixture(scope="module")
 def server(database_url: str, tmp_path_factory: pytest.TempPathFactory) -> Iterator[Server]:
-    with run_gunicorn(tmp_path_factory.mktemp("logs"), DATABASE_URL=database_url) as server:
+    with run_production_server(
+        tmp_path_factory.mktemp("logs"), DATABASE_URL=database_url
+    ) as server:
         yield server
 
 
@@ -86,7 +75,7 @@ def test_invalid_request_is_logged_without_client_address(server: Server) -> Non
 
 @pytest.mark.parametrize("name", ["LACET_SECRET_KEY", "LACET_TILE_URL_TEMPLATE"])
 def test_server_refuses_to_start_without_required_setting(tmp_path: Path, name: str) -> None:
-    with run_gunicorn(tmp_path, **{name: ""}) as server:
+    with run_production_server(tmp_path, **{name: ""}) as server:
         exit_code = server.process.wait(TIMEOUT_S)
 
     assert exit_code != 0

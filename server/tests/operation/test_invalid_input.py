@@ -130,6 +130,9 @@ def test_validation_message_names_field(client: FlaskClient, auth_headers: Heade
     assert response.get_json()["message"].startswith("points.1.lat: ")
 
 
-def test_routing_errors_have_error_codes(client: FlaskClient) -> None:
+def test_unknown_path_has_an_error_code(client: FlaskClient) -> None:
     assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
+def test_unknown_method_has_an_error_code(client: FlaskClient) -> None:
     assert get_error(client.put("/health")) == (405, "method_not_allowed")

@@ -20,7 +20,8 @@ from schemathesis.specs.openapi.checks import (
 from dev.write_openapi import OPENAPI_PATH
 from lacet.jobs import get_celery_app
 from tests.builders import Headers
-from tests.routes.builders import build_route, create_device
+from tests.devices import create_device
+from tests.routes.builders import build_route
 
 EXAMPLE_COUNT = 20
 CHECKS = [

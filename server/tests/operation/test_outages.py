@@ -1,36 +1,26 @@
 """The app reaches PostgreSQL and Redis through proxies, which each test stops and restarts."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
 
 import pytest
 from apiflask import APIFlask
 from flask.testing import FlaskClient
-from sqlalchemy import make_url
 
 from lacet.database import db
 from lacet.settings import Settings
 from tests.accounts.requests import request_email_code
 from tests.apps import AppFactory
+from tests.devices import create_device
 from tests.responses import get_error
-from tests.routes.builders import build_route, create_device
-from tests.sockets import LOOPBACK_HOST, SocketAddress, TcpProxy, open_silent_server
+from tests.routes.builders import build_route
+from tests.sockets import (
+    TcpProxy,
+    open_silent_server,
+    replace_port,
+    run_proxy,
+)
 
 UNAVAILABLE = (503, "service_unavailable")
-DEFAULT_REDIS_PORT = 6379
-
-
-@contextmanager
-def run_proxy(target: SocketAddress) -> Iterator[TcpProxy]:
-    proxy = TcpProxy(target)
-    proxy.start()
-    yield proxy
-    proxy.stop()
-
-
-def replace_port(url: str, loopback_port: int) -> str:
-    redirected_url = make_url(url).set(host=LOOPBACK_HOST, port=loopback_port, query={})
-    return redirected_url.render_as_string(hide_password=False)
 
 
 @pytest.fixture
@@ -39,13 +29,6 @@ def database_proxy(app: APIFlask) -> Iterator[TcpProxy]:
     is_unix_socket = server.host.startswith("/")
     socket_path = f"{server.host}/.s.PGSQL.{server.port}"
     with run_proxy(socket_path if is_unix_socket else (server.host, server.port)) as proxy:
-        yield proxy
-
-
-@pytest.fixture
-def redis_proxy(settings: Settings) -> Iterator[TcpProxy]:
-    url = make_url(settings.redis_url)
-    with run_proxy((url.host or LOOPBACK_HOST, url.port or DEFAULT_REDIS_PORT)) as proxy:
         yield proxy
 
 

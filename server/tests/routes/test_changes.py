@@ -6,8 +6,9 @@ from apiflask import APIFlask
 from sqlalchemy import event
 
 from lacet.database import db
+from tests.devices import SimulatedDevice, create_device
 from tests.geo.builders import build_northward_track
-from tests.routes.builders import SimulatedDevice, create_device, edit_content
+from tests.routes.builders import edit_content
 
 
 def test_changes_are_those_after_the_cursor_in_revision_order(device: SimulatedDevice) -> None:

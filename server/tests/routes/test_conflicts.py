@@ -3,17 +3,11 @@
 import pytest
 
 from lacet.routes.schemas import MAX_NAME_LENGTH
+from tests.devices import SimulatedDevice
 from tests.geo.builders import build_northward_track
 from tests.media.builders import upload_photo
-from tests.routes.builders import (
-    Json,
-    SimulatedDevice,
-    build_route,
-    build_timestamp,
-    edit_content,
-    edit_visibility,
-    read_json,
-)
+from tests.responses import Json, read_json
+from tests.routes.builders import build_route, build_timestamp, edit_content, edit_visibility
 
 
 def save_conflicting_route(device: SimulatedDevice, route: Json) -> Json:

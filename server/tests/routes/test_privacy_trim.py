@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -10,6 +12,7 @@ from lacet.routes.schemas import Waypoint
 from tests.geo.builders import build_northward_track, build_point
 
 RADIUS_M = 310
+OFFSETS_M = st.integers(-1_500, 1_500)
 
 
 def get_trimmed_track(points: list[TrackPoint], waypoints: list[Waypoint] | None = None) -> Track:
@@ -67,7 +70,13 @@ def test_trim_moves_hidden_waypoints_to_the_new_ends() -> None:
     ]
 
 
-OFFSETS_M = st.integers(-1_500, 1_500)
+def test_trim_tries_few_points_on_a_long_hidden_step() -> None:
+    track = Track(build_northward_track(length_m=600, step_m=600), [])
+
+    with patch("lacet.routes.privacy_trim.TrackPoint", wraps=TrackPoint) as create_point:
+        trim_track(track, RADIUS_M)
+
+    assert create_point.call_count <= 5
 
 
 @settings(derandomize=True, deadline=None)

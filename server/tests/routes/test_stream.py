@@ -1,18 +1,16 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-import httpx
 import pytest
-from sqlalchemy import QueuePool
 
 from lacet.accounts.models import User
-from lacet.database import db
 from lacet.redis_client import build_redis_key, get_redis
 from lacet.routes.events import HEARTBEAT
 from lacet.settings import Settings
-from tests.apps import AppFactory
-from tests.routes.builders import SimulatedDevice, build_route, create_device
-from tests.sockets import LOOPBACK_HOST, TcpProxy
+from tests.apps import AppFactory, count_checked_out_connections
+from tests.devices import SimulatedDevice, create_device
+from tests.routes.builders import build_route
+from tests.sockets import TcpProxy, replace_port
 
 
 @pytest.fixture
@@ -73,8 +71,7 @@ def test_stream_holds_no_database_connection(device: SimulatedDevice) -> None:
     with open_stream(device) as chunks:
         next(chunks)
 
-        assert isinstance(db.engine.pool, QueuePool)
-        assert db.engine.pool.checkedout() == 0
+        assert count_checked_out_connections() == 0
 
 
 def test_closed_stream_releases_its_redis_connection(device: SimulatedDevice) -> None:
@@ -87,18 +84,17 @@ def test_closed_stream_releases_its_redis_connection(device: SimulatedDevice) ->
 
 @pytest.mark.parametrize("is_redis_back", [True, False])
 def test_stream_ends_after_losing_its_redis_connection(
-    create_test_app: AppFactory, settings: Settings, user: User, is_redis_back: bool
+    create_test_app: AppFactory,
+    settings: Settings,
+    user: User,
+    redis_proxy: TcpProxy,
+    is_redis_back: bool,
 ) -> None:
-    redis_url = httpx.URL(settings.redis_url)
-    proxy = TcpProxy((redis_url.host, redis_url.port or 6379))
-    proxy.start()
-    app = create_test_app(redis_url=str(redis_url.copy_with(host=LOOPBACK_HOST, port=proxy.port)))
+    app = create_test_app(redis_url=replace_port(settings.redis_url, redis_proxy.port))
 
     with open_stream(create_device(app.test_client(), user)) as chunks:
-        proxy.stop()
+        redis_proxy.stop()
         if is_redis_back:
-            proxy.start()
-        next_chunk = next(chunks, None)
-        proxy.stop()
+            redis_proxy.start()
 
-    assert next_chunk is None
+        assert next(chunks, None) is None

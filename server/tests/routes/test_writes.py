@@ -1,15 +1,10 @@
 import pytest
 
 from lacet.routes.schemas import MAX_POINT_COUNT
+from tests.devices import SimulatedDevice
 from tests.geo.builders import build_northward_track, build_point
-from tests.responses import get_error
-from tests.routes.builders import (
-    Json,
-    SimulatedDevice,
-    build_route,
-    edit_content,
-    edit_visibility,
-)
+from tests.responses import Json, get_error
+from tests.routes.builders import build_route, edit_content, edit_visibility
 
 POINT = {"lat": 45, "lon": 6}
 WAYPOINT = {**POINT, "snapped": False}

@@ -1,5 +1,7 @@
 import gpxpy
+import pytest
 
+from lacet.geo.schemas import TrackPoint
 from lacet.sharing.gpx import write_gpx
 from tests.geo.builders import build_northward_track, build_point
 
@@ -23,3 +25,10 @@ def test_segments_and_elevations_are_kept() -> None:
 
     elevations_m = [[point.elevation for point in segment.points] for segment in track.segments]
     assert elevations_m == [[0, None], [12.5]]
+
+
+@pytest.mark.parametrize(("lon", "expected_text"), [(180, "-180"), (-1e-5, "-0.00001")])
+def test_longitude_is_a_decimal_below_180(lon: float, expected_text: str) -> None:
+    document = write_gpx("Lac", "", [TrackPoint(lat=42.8, lon=lon)]).decode()
+
+    assert f'lon="{expected_text}"' in document

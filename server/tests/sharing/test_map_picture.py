@@ -5,12 +5,18 @@ from PIL import Image, ImageColor
 
 from lacet.accounts.models import User
 from lacet.geo.schemas import TrackPoint
-from lacet.sharing.map_picture import BACKGROUND_COLOR, ROUTE_COLOR, render_map_picture
-from lacet.sharing.viewport import PictureSize
+from lacet.geo.track import compute_bbox
+from lacet.sharing.map_picture import (
+    BACKGROUND_COLOR,
+    ROUTE_COLOR,
+    project_track,
+    render_map_picture,
+)
+from lacet.sharing.viewport import PictureSize, fit_viewport
 from lacet.tiles.source import Tile, TileIndex
 from tests.apps import AppFactory
+from tests.devices import create_device
 from tests.geo.builders import build_northward_track, build_point
-from tests.routes.builders import create_device
 from tests.tiles.fakes import FakeTileSource
 
 SIZE = PictureSize(800, 800)
@@ -71,6 +77,18 @@ def test_background_is_plain_without_a_usable_tile(
 @pytest.mark.parametrize("points", EXTREME_TRACKS.values(), ids=EXTREME_TRACKS)
 def test_extreme_track_renders(tile_source: FakeTileSource, points: list[TrackPoint]) -> None:
     assert render_picture(tile_source, points).size == SIZE
+
+
+@pytest.mark.parametrize("segment_point_count", [2, 20, 10_000])
+def test_drawn_vertex_count_is_bounded(segment_point_count: int) -> None:
+    zigzag = [
+        build_point(index, 20_000 * (index % 2), is_segment_start=index % segment_point_count == 0)
+        for index in range(10_000)
+    ]
+
+    lines = project_track(fit_viewport(compute_bbox(zigzag), SIZE), zigzag)
+
+    assert 1_000 <= sum(map(len, lines)) <= 3_000
 
 
 def test_picture_is_rate_limited(create_test_app: AppFactory, user: User) -> None:

@@ -8,17 +8,11 @@ from lacet.accounts.models import User
 from lacet.database import db
 from lacet.geo.distance import Position
 from tests.community.builders import search_community
+from tests.devices import SimulatedDevice
 from tests.geo.builders import build_northward_track, build_point
 from tests.media.builders import GPX_CONTENT, upload_file
-from tests.responses import get_error
-from tests.routes.builders import (
-    Json,
-    SimulatedDevice,
-    build_route,
-    build_timestamp,
-    edit_visibility,
-    read_json,
-)
+from tests.responses import Json, get_error, read_json
+from tests.routes.builders import build_route, build_timestamp, edit_visibility
 
 # A radius of 310 m hides 16 points, 20 m apart, at each end.
 TRIM_RADIUS_M = 310

@@ -6,8 +6,10 @@ import pytest
 
 from tests.builders import Headers
 from tests.community.builders import search_community
+from tests.devices import SimulatedDevice
 from tests.media.builders import GPX_CONTENT, upload_file, upload_photo, upload_profile_photo
-from tests.routes.builders import Json, SimulatedDevice, edit_visibility
+from tests.responses import Json
+from tests.routes.builders import edit_visibility
 
 LINK_PATHS = {
     "/shared/{shareToken}",

@@ -2,13 +2,12 @@ import shapely
 
 from lacet.routes.enums import Sport
 from lacet.snapping.schemas import SnappedLeg, SnapRequest
-from tests.map_data.builders import PROJECTION, Offset, build_position
+from tests.geo.builders import build_point
+from tests.map_data.builders import PROJECTION, Offset
 
 
 def build_snap_request(start: Offset, end: Offset, sport: Sport = Sport.HIKE) -> SnapRequest:
-    return SnapRequest(
-        start=build_position(start)._asdict(), end=build_position(end)._asdict(), sport=sport
-    )
+    return SnapRequest(start=build_point(*start), end=build_point(*end), sport=sport)
 
 
 def list_corners(leg: SnappedLeg) -> list[Offset]:

@@ -17,6 +17,7 @@ from tests.tiles.fakes import build_tile
 
 API_KEY = "private-key-value"
 INDEX = TileIndex(zoom=14, x=8469, y=5880)
+SCAN_25_MIN_LEVEL = 6
 NO_DATA_REPORT = '<ExceptionReport><Exception exceptionCode="Not Found"/></ExceptionReport>'
 
 
@@ -57,6 +58,13 @@ def test_tile_is_requested_by_matrix_row_and_column(wmts_server: FakeWmtsServer)
     assert wmts_server.queries == [
         {"apikey": API_KEY, "TILEMATRIX": "14", "TILEROW": "5880", "TILECOL": "8469"}
     ]
+
+
+def test_default_zoom_draws_a_level_that_scan_25_has(closed_port: int) -> None:
+    default_zoom = build_source(closed_port).metadata.default_zoom
+
+    # MapLibre draws 256 px tiles from one level above the map's zoom.
+    assert round(default_zoom + 1) >= SCAN_25_MIN_LEVEL
 
 
 def test_no_data_report_means_outside_the_coverage(wmts_server: FakeWmtsServer) -> None:

@@ -8,12 +8,13 @@ from lacet.database import db
 from lacet.enums import Language
 from lacet.errors import ErrorCode, ServiceError
 from lacet.media.models import Media
+from lacet.media.purge import purge_unattached_media
 from lacet.media.storage import delete_file
-from lacet.media.tasks import purge_unattached_media_task
 from lacet.routes.models import StoredRoute, StoredTrack
+from lacet.routes.purge import purge_deleted_routes
 from lacet.routes.schemas import RouteWrite
 from lacet.routes.service import save_route
-from lacet.routes.tasks import purge_deleted_routes_task
+from tests.devices import SimulatedDevice
 from tests.media.builders import (
     GPX_CONTENT,
     list_stored_keys,
@@ -21,7 +22,7 @@ from tests.media.builders import (
     upload_photo,
     upload_profile_photo,
 )
-from tests.routes.builders import SimulatedDevice, build_route, edit_content
+from tests.routes.builders import build_route, edit_content
 
 
 def run_purges_after(days: int) -> None:
@@ -29,8 +30,8 @@ def run_purges_after(days: int) -> None:
     db.session.execute(update(StoredRoute).values(deleted_at=StoredRoute.deleted_at - elapsed))
     db.session.execute(update(Media).values(referenced_at=Media.referenced_at - elapsed))
     db.session.commit()
-    purge_deleted_routes_task()
-    purge_unattached_media_task()
+    purge_deleted_routes()
+    purge_unattached_media()
 
 
 def get_stored_points_json() -> str:
