@@ -5,7 +5,7 @@ const URI_PREFIX = 'file:///documents/';
 export class InMemoryFiles implements DeviceFiles {
   readonly textByPath = new Map<string, string>();
   freeBytes = 14_200_000_000;
-  private readonly externalBytesByUri = new Map<string, Uint8Array>();
+  readonly externalBytesByUri = new Map<string, Uint8Array>();
 
   /** Registers a file outside the app's storage, as a picker provides it, and returns its URI. */
   addExternalFile(fileName: string, content: string | Uint8Array): string {
@@ -63,6 +63,14 @@ export class InMemoryFiles implements DeviceFiles {
 
   async readExternalBytes(uri: string) {
     return this.getExternalBytes(uri);
+  }
+
+  async removeExternalCopy(uri: string) {
+    this.externalBytesByUri.delete(uri);
+  }
+
+  async removeTemporaryFiles() {
+    this.externalBytesByUri.clear();
   }
 
   private getExternalBytes(uri: string): Uint8Array {

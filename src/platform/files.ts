@@ -22,4 +22,8 @@ export interface DeviceFiles extends FileStore {
   /** Returns the size of a file that a picker or another app provided, without reading it. */
   getExternalSizeBytes(uri: string): Promise<number>;
   readExternalBytes(uri: string): Promise<Uint8Array>;
+  /** Removes the app's own copy of the external file at `uri`, and never the user's original. */
+  removeExternalCopy(uri: string): Promise<void>;
+  /** Removes every copy that pickers, other apps and exports left in the app's container. */
+  removeTemporaryFiles(): Promise<void>;
 }

@@ -46,4 +46,7 @@ export const previewFiles: DeviceFiles = {
   getFreeBytes: () => Promise.resolve(deviceSettings.getState().freeBytes),
   getExternalSizeBytes: async (uri) => (await fetchBlob(uri)).size,
   readExternalBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
+  removeExternalCopy: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
+  // The browser's pickers and downloads leave no copy in the page's storage.
+  removeTemporaryFiles: () => Promise.resolve(),
 };

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useResumePendingImport } from '@/components/gpx/useResumePendingImport';
 import { useScreenOptions } from '@/components/navigation/useScreenOptions';
 import { OutingRecovery } from '@/components/recording/OutingRecovery';
 
@@ -8,6 +9,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout() {
   const { stackOptions } = useScreenOptions();
+  useResumePendingImport();
 
   return (
     <>

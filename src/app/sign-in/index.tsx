@@ -7,6 +7,7 @@ import { PrivacyLink } from '@/components/auth/PrivacyLink';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { SignOutNotice } from '@/components/auth/SignOutNotice';
 import { SocialButtons } from '@/components/auth/SocialButtons';
+import { PendingImportNotice } from '@/components/gpx/PendingImportNotice';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { useBottomPadding } from '@/components/ui/useBottomPadding';
@@ -27,6 +28,7 @@ export default function SignInScreen() {
         <SignInHero hasBackButton={from === 'link'} />
         <View style={[styles.panel, { paddingBottom }]}>
           <SignOutNotice />
+          <PendingImportNotice />
           <EmailForm
             onCodeSent={(email) =>
               router.navigate({ pathname: '/sign-in/code', params: { email } })

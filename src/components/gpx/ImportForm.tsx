@@ -18,7 +18,7 @@ import type { GpxImport, GpxSource } from '@/lib/gpx/readGpxFile';
 import { useFilledPoints } from '@/lib/gpx/useGpxImport';
 import { routeFormSchema, type RouteFormValues } from '@/lib/routes/routeFormSchema';
 import type { RouteKind } from '@/lib/routes/types';
-import { useUserServices } from '@/lib/services/context';
+import { useServices, useUserServices } from '@/lib/services/context';
 
 import { ImportNotices } from './ImportNotices';
 import { ImportPreview } from './ImportPreview';
@@ -31,6 +31,8 @@ export function ImportForm({ gpx, source }: { gpx: GpxImport; source: GpxSource 
   const { showSuccess } = useToast();
   const { media, routes } = useUserServices();
   const { points, isFilling } = useFilledPoints(source, gpx.points);
+  // With a fixed id, a double tap saves one route.
+  const [routeId] = useState(useServices().createId);
   const [kind, setKind] = useState<RouteKind>('planned');
   const { control, handleSubmit } = useForm<RouteFormValues>({
     resolver: zodResolver(routeFormSchema),
@@ -47,12 +49,13 @@ export function ImportForm({ gpx, source }: { gpx: GpxImport; source: GpxSource 
 
   const save = useAction(async (values: RouteFormValues) => {
     const fileKey = await media.importFile(source.uri, 'gpx');
-    const route = await routes.createRoute({
+    await routes.createRoute({
       ...buildImportedRoute({ ...gpx, points }, values, kind),
+      id: routeId,
       fileKey,
     });
     showSuccess(t('saved'));
-    router.replace(`/routes/${route.id}`);
+    router.replace(`/routes/${routeId}`);
   });
 
   return (

@@ -18,7 +18,7 @@ export function buildImportedRoute(
     kind,
     track: { points: isRecorded ? points : points.map(({ t, ...point }) => point), waypoints: [] },
     durationS: isRecorded ? durationS : null,
-    // A track with timestamps was recorded by someone, perhaps from their door.
+    // A track with timestamps was recorded, so its ends can be someone's home address.
     isPrivacyTrimEnabled: durationS !== null,
   };
 }

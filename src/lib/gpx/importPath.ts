@@ -3,13 +3,13 @@ import type { GpxSource } from './readGpxFile';
 export type ImportParams = { uri?: string; fileName?: string };
 
 // expo-router percent-decodes a parameter more than once, which corrupts a URI that holds its own
-// escapes. These two functions use `~` as the escape character instead.
+// escapes. These two functions write a special character as its code between tildes instead.
 function encodeParam(value: string): string {
-  return encodeURIComponent(value).replaceAll('~', '%7E').replaceAll('%', '~');
+  return value.replace(/\W/g, (character) => `~${character.charCodeAt(0)}~`);
 }
 
 function decodeParam(value: string): string {
-  return decodeURIComponent(value.replaceAll('~', '%'));
+  return value.replace(/~(\d+)~/g, (_match, code) => String.fromCharCode(Number(code)));
 }
 
 export function buildImportPath({ uri, fileName = '' }: GpxSource): string {

@@ -1,20 +1,28 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { READ_ONCE_QUERY_OPTIONS } from '@/lib/api/createQueryClient';
 import { fillElevations } from '@/lib/elevation/fillElevations';
+import { reportError } from '@/lib/errors/reportError';
 import type { TrackPoint } from '@/lib/routes/types';
 import { useServices } from '@/lib/services/context';
 
+import { pendingImport } from './pendingImport';
 import { readGpxFile, type GpxImport, type GpxSource } from './readGpxFile';
 
-const READ_ONCE_OPTIONS = { staleTime: Infinity, gcTime: 0, structuralSharing: false };
-
+/** Reads `source`, and removes the app's temporary copy of it when the caller unmounts. */
 export function useGpxImport(source: GpxSource): UseQueryResult<GpxImport> {
   const { files } = useServices().platform;
 
+  useEffect(() => {
+    pendingImport.setState({ source: null });
+    return () => void files.removeExternalCopy(source.uri).catch(reportError);
+  }, [files, source.uri]);
+
   return useQuery({
-    ...READ_ONCE_OPTIONS,
     queryKey: ['gpxImport', source],
     queryFn: () => readGpxFile(files, source),
+    ...READ_ONCE_QUERY_OPTIONS,
   });
 }
 
@@ -22,9 +30,9 @@ export function useGpxImport(source: GpxSource): UseQueryResult<GpxImport> {
 export function useFilledPoints(source: GpxSource, points: TrackPoint[]) {
   const { api } = useServices();
   const { data = points, isFetching } = useQuery({
-    ...READ_ONCE_OPTIONS,
     queryKey: ['gpxElevations', source],
-    queryFn: () => fillElevations(api, points),
+    queryFn: ({ signal }) => fillElevations(api, points, signal),
+    ...READ_ONCE_QUERY_OPTIONS,
   });
 
   return { points: data, isFilling: isFetching };

@@ -1,5 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { READ_ONCE_QUERY_OPTIONS } from '@/lib/api/createQueryClient';
 import { ApiError } from '@/lib/api/errors';
 import {
   usePublicRoute,
@@ -26,9 +27,7 @@ export function useRouteSource({ routeId, ...publicParams }: RouteSourceParams):
   const ownQuery = useQuery({
     queryKey: ['routeSnapshot', routeId],
     queryFn: routeId ? () => routes.loadRoute(routeId) : skipToken,
-    staleTime: Infinity,
-    gcTime: 0,
-    structuralSharing: false,
+    ...READ_ONCE_QUERY_OPTIONS,
   });
 
   if (ownQuery.data)

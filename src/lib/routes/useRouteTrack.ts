@@ -1,5 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { READ_ONCE_QUERY_OPTIONS } from '@/lib/api/createQueryClient';
 import { useUserServices } from '@/lib/services/context';
 
 import type { RouteTrack } from './routeRecord';
@@ -14,8 +15,6 @@ export function useRouteTrack(routeId: string | null | undefined): UseQueryResul
     queryKey: ['routeTrack', routeId, route?.trackId],
     queryFn: route ? () => routes.loadTrack(route.id) : skipToken,
     placeholderData: (track, query) => (query?.queryKey[1] === routeId ? track : undefined),
-    staleTime: Infinity,
-    gcTime: 0,
-    structuralSharing: false,
+    ...READ_ONCE_QUERY_OPTIONS,
   });
 }

@@ -90,6 +90,7 @@ export function createServices(platform: Platform, config: AppConfig): Services 
     // Before the signed-out screens render, or it would also cancel the queries that they start.
     core.queryClient.clear();
     await userServices.lifecycle.close();
+    await platform.files.removeTemporaryFiles().catch(reportError);
     if (reason === 'accountDeleted') {
       await userServices.lifecycle.erase();
       await userServices.storage.eraseAll();

@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { DeviceFiles } from '@/platform/files';
 
+import { listImportDirectories, listTemporaryDirectories } from './temporaryDirectories';
+
 const MIN_APPEND_FREE_BYTES = 1e6;
 
 /** Runs one of expo-file-system's synchronous calls, turning its exception into a rejection. */
@@ -31,6 +33,22 @@ function findEntry(path: string): File | Directory | undefined {
   return candidates.find((entry) => entry.exists);
 }
 
+function listFiles(directory: Directory): File[] {
+  return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+}
+
+/** Compares names, because iOS gives one file two URIs, with and without `/private`. */
+function removeExternalCopy(uri: string): void {
+  const fileName = Paths.basename(uri);
+  for (const file of listImportDirectories().flatMap(listFiles)) {
+    if (file.name === fileName) file.delete();
+  }
+}
+
+function removeTemporaryFiles(): void {
+  for (const file of listTemporaryDirectories().flatMap(listFiles)) file.delete();
+}
+
 export const nativeFiles: DeviceFiles = {
   async readText(path) {
     const file = new File(Paths.document, path);
@@ -43,14 +61,14 @@ export const nativeFiles: DeviceFiles = {
   },
   getUri: (path) => runAsPromise(() => new File(Paths.document, path).uri),
   list: (directoryPath) =>
-    runAsPromise(() => {
-      const directory = new Directory(Paths.document, directoryPath);
-      const entries = directory.exists ? directory.list() : [];
-      return entries.filter((entry) => entry instanceof File).map((file) => file.name);
-    }),
+    runAsPromise(() =>
+      listFiles(new Directory(Paths.document, directoryPath)).map((file) => file.name),
+    ),
   getSizeBytes: (path) => runAsPromise(() => findEntry(path)?.size ?? 0),
   remove: (path) => runAsPromise(() => findEntry(path)?.delete()),
   getFreeBytes: () => runAsPromise(() => Paths.availableDiskSpace),
   getExternalSizeBytes: (uri) => runAsPromise(() => new File(uri).size),
   readExternalBytes: async (uri) => await new File(uri).bytes(),
+  removeExternalCopy: (uri) => runAsPromise(() => removeExternalCopy(uri)),
+  removeTemporaryFiles: () => runAsPromise(removeTemporaryFiles),
 };

@@ -1,8 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { ShareSheet } from '@/platform/device';
+
+import { getExportDirectory } from './temporaryDirectories';
 
 export const nativeShareSheet: ShareSheet = {
   async shareText(text) {
@@ -10,7 +12,7 @@ export const nativeShareSheet: ShareSheet = {
   },
   async shareFile({ fileName, text, mimeType, uti }) {
     // The receiving app can read the file after the sheet closes, so it stays until the next share.
-    const directory = new Directory(Paths.cache, 'exports');
+    const directory = getExportDirectory();
     if (directory.exists) directory.delete();
     directory.create();
 

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
+import { createFakePlatform } from '@test/createFakePlatform';
 import { createTestContext } from '@test/createTestContext';
 import { buildGpx, buildGpxTrack, buildTimedGpxPoints } from '@test/gpxBuilders';
-import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/pressControl';
+import { renderApp, renderSignedOutApp } from '@test/renderApp';
 
 const PLAIN_FILE = buildGpx(buildGpxTrack());
 const TIMED_FILE = buildGpx(
@@ -65,6 +67,35 @@ describe('import screen', () => {
     expect(routes.store.getState().routes).toMatchObject([{ kind: 'planned', startedAt: null }]);
   });
 
+  it('saves one route on a double tap', async () => {
+    const { routes } = await openFile(PLAIN_FILE);
+    const button = await screen.findByRole('button', { name: 'Ajouter à mes parcours' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await screen.findByRole('button', { name: 'Exporter' });
+
+    expect(routes.store.getState().routes).toHaveLength(1);
+  });
+
+  it.each(['Ajouter à mes parcours', 'Retour'])(
+    'removes the temporary copy of the file after "%s"',
+    async (buttonName) => {
+      const { platform } = await openFile(PLAIN_FILE);
+      await screen.findByLabelText('Nom');
+
+      await pressControl(buttonName);
+
+      await waitFor(() => expect(platform.files.externalBytesByUri.size).toBe(0));
+    },
+  );
+
+  it('reports a link with a malformed uri as an unreadable file', async () => {
+    await renderApp({ url: '/import?uri=~' });
+
+    expect(await screen.findByText('Impossible d’ouvrir ce fichier')).toBeOnTheScreen();
+  });
+
   it('says when other tracks are left out', async () => {
     await openFile(buildGpx(buildGpxTrack().repeat(3)));
 
@@ -75,5 +106,38 @@ describe('import screen', () => {
     await openFile(buildGpx('<wpt lat="45" lon="6"/>'));
 
     expect(await screen.findByText('Ce fichier ne contient que des repères')).toBeOnTheScreen();
+  });
+});
+
+describe('a file opened while signed out', () => {
+  async function openFileSignedOut() {
+    const platform = createFakePlatform();
+    const path = platform.files.addExternalFile('hike.gpx', PLAIN_FILE);
+    return renderSignedOutApp({ platform, url: redirectSystemPath({ path }) });
+  }
+
+  it('is announced on the sign-in screen', async () => {
+    await openFileSignedOut();
+
+    expect(await screen.findByText(/Connectez-vous pour importer/)).toBeOnTheScreen();
+  });
+
+  it('is previewed after sign-in', async () => {
+    await openFileSignedOut();
+
+    await pressControl('Continuer avec Apple');
+
+    expect(await screen.findByLabelText('Nom')).toHaveDisplayValue('Crêt du Loup');
+  });
+
+  it('is not announced again after its preview', async () => {
+    const { session } = await openFileSignedOut();
+    await pressControl('Continuer avec Apple');
+    await screen.findByLabelText('Nom');
+
+    await act(() => session.signOut('requested'));
+
+    await screen.findByLabelText('Votre adresse e-mail');
+    expect(screen.queryByText(/Connectez-vous pour importer/)).not.toBeOnTheScreen();
   });
 });

@@ -82,6 +82,18 @@ describe('a failed request', () => {
   });
 });
 
+it.each(['requested', 'accountDeleted'] as const)(
+  'removes temporary files at a sign-out with reason %s',
+  async (reason) => {
+    const { platform, session } = await createTestContext();
+    platform.files.addExternalFile('picked.jpg', 'photo');
+
+    await session.signOut(reason);
+
+    expect(platform.files.externalBytesByUri.size).toBe(0);
+  },
+);
+
 describe('a second account on the same phone', () => {
   it('sees none of the routes of the first', async () => {
     const context = await createTestContext();

@@ -1,6 +1,13 @@
-import { Paths } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
 
 import { nativeFiles } from '../nativeFiles';
+
+function createFile(directory: Directory, path: string): File {
+  const file = new File(directory, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  file.write('content');
+  return file;
+}
 
 afterEach(() => nativeFiles.remove('user'));
 
@@ -51,5 +58,43 @@ describe('nativeFiles', () => {
     await nativeFiles.importFile(await nativeFiles.getUri('user/source'), 'user/media/copy');
 
     expect(await nativeFiles.readText('user/media/copy')).toBe('photo');
+  });
+});
+
+describe('removeExternalCopy', () => {
+  it('removes only the given file from the iOS inbox', async () => {
+    const files = ['Inbox/Crêt du Loup.gpx', 'Inbox/other.gpx'].map((path) =>
+      createFile(Paths.document, path),
+    );
+
+    await nativeFiles.removeExternalCopy(
+      'file:///private/Documents/Inbox/Cr%C3%AAt%20du%20Loup.gpx',
+    );
+
+    expect(files.map((file) => file.exists)).toEqual([false, true]);
+  });
+
+  it('keeps a file outside the import directories', async () => {
+    const file = createFile(Paths.document, 'user/original.gpx');
+
+    await nativeFiles.removeExternalCopy(file.uri);
+
+    expect(file.exists).toBe(true);
+  });
+});
+
+describe('removeTemporaryFiles', () => {
+  it.each([
+    ['document', 'Inbox/a.gpx'],
+    ['cache', 'DocumentPicker/a.gpx'],
+    ['cache', 'exports/a.gpx'],
+    ['cache', 'ImagePicker/a.jpg'],
+    ['cache', 'ImageManipulator/a.jpg'],
+  ] as const)('removes %s/%s', async (rootName, path) => {
+    const file = createFile(Paths[rootName], path);
+
+    await nativeFiles.removeTemporaryFiles();
+
+    expect(file.exists).toBe(false);
   });
 });

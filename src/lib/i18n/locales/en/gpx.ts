@@ -2,6 +2,7 @@ import type { gpx as french } from '../fr/gpx';
 
 export const gpx: typeof french = {
   title: 'Import a file',
+  signInFirst: 'Sign in to import your file.',
   defaultName: 'Imported route',
   kind: {
     label: 'This track has times. Is it one of your activities?',

@@ -1,5 +1,6 @@
 export const gpx = {
   title: 'Importer un fichier',
+  signInFirst: 'Connectez-vous pour importer votre fichier.',
   defaultName: 'Parcours importé',
   kind: {
     label: 'Ce fichier contient des horaires. Est-ce l’une de vos sorties ?',
