@@ -14,7 +14,9 @@ export default function PrivacyScreen() {
     <Screen header={<ScreenHeader title={t('title')} hasBackButton />}>
       <Text color="textSecondary">{t('summary')}</Text>
       <Section title={t('stored.title')}>
-        <PrivacyTopics topics={['stored.account', 'stored.routes', 'stored.location']} />
+        <PrivacyTopics
+          topics={['stored.account', 'stored.routes', 'stored.location', 'stored.device']}
+        />
       </Section>
       <Section title={t('visible.title')}>
         <PrivacyTopics topics={['visible.shared', 'visible.providers']} />

@@ -18,6 +18,10 @@ export const privacy: typeof french = {
       title: 'Your location',
       text: 'It’s tracked in the background only during an activity. The track is sent to us at the end, to work out the climb, and is kept only if you save it. A search around you sends your location without keeping it.',
     },
+    device: {
+      title: 'On your phone',
+      text: 'Your routes, photos and maps are kept there for offline use, and stay if you sign out. An iPhone’s backup includes your tracks, photos and GPX files.',
+    },
   },
   visible: {
     title: 'Who sees what',

@@ -16,6 +16,10 @@ export const privacy = {
       title: 'Votre position',
       text: 'Elle n’est suivie en arrière-plan que pendant une sortie. La trace nous est envoyée à la fin, pour calculer le dénivelé, et n’est gardée que si vous l’enregistrez. Une recherche autour de vous transmet votre position sans la conserver.',
     },
+    device: {
+      title: 'Sur votre téléphone',
+      text: 'Vos parcours, vos photos et vos cartes y sont gardés pour servir hors ligne, et y restent si vous vous déconnectez. La sauvegarde d’un iPhone inclut vos tracés, vos photos et vos fichiers GPX.',
+    },
   },
   visible: {
     title: 'Qui voit quoi',
