@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useToast } from '@/components/ui/useToast';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { computeUsedBytes } from '@/lib/offline/offlineArea';
@@ -17,17 +17,16 @@ export function FreeSpaceSection({ onSpaceFreed }: { onSpaceFreed: () => void })
   const { formatSize } = useFormatter();
   const confirm = useConfirm();
   const toast = useToast();
-  const showErrorToast = useErrorToast();
   const { offlineAreas } = useUserServices();
   const areas = useOfflineAreas();
 
-  async function clearImageCache() {
+  const clearImageCache = useAction(async () => {
     await Image.clearDiskCache();
     toast.showSuccess(t('storage.cacheCleared'));
     onSpaceFreed();
-  }
+  });
 
-  async function removeAllAreas() {
+  const removeAllAreas = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('storage.removeMapsTitle'),
       message: t('storage.removeMapsMessage', { size: formatSize(computeUsedBytes(areas)).text }),
@@ -38,7 +37,7 @@ export function FreeSpaceSection({ onSpaceFreed }: { onSpaceFreed: () => void })
     for (const { id } of areas) await offlineAreas.removeArea(id);
     toast.showSuccess(t('storage.mapsRemoved'));
     onSpaceFreed();
-  }
+  });
 
   return (
     <Section title={t('storage.freeUp')}>
@@ -48,14 +47,14 @@ export function FreeSpaceSection({ onSpaceFreed }: { onSpaceFreed: () => void })
           label={t('storage.clearCache')}
           description={t('storage.clearCacheDescription')}
           trailing={null}
-          onPress={() => void clearImageCache().catch(showErrorToast)}
+          onPress={clearImageCache.run}
         />
         {areas.length > 0 && (
           <ListRow
             icon="trash-outline"
             label={t('storage.removeMaps')}
             isDestructive
-            onPress={() => void removeAllAreas().catch(showErrorToast)}
+            onPress={removeAllAreas.run}
           />
         )}
       </ListGroup>

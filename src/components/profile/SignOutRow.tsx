@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useUserServices } from '@/lib/services/context';
 import { useSyncStatus } from '@/lib/sync/useSyncStatus';
 
 export function SignOutRow() {
   const { t } = useTranslation('profile');
   const confirm = useConfirm();
-  const showErrorToast = useErrorToast();
   const { account, recorder } = useUserServices();
   const { unsyncedCount } = useSyncStatus();
 
-  async function signOut() {
+  const signOut = useAction(async () => {
     const warnings: string[] = [];
     if (recorder.store.getState().outing) warnings.push(t('signOut.recording'));
     if (unsyncedCount > 0) warnings.push(t('signOut.unsynced', { count: unsyncedCount }));
@@ -24,13 +23,7 @@ export function SignOutRow() {
       confirmLabel: t('signOut.action'),
     });
     if (isConfirmed) await account.signOut();
-  }
+  });
 
-  return (
-    <ListRow
-      icon="log-out-outline"
-      label={t('signOut.action')}
-      onPress={() => void signOut().catch(showErrorToast)}
-    />
-  );
+  return <ListRow icon="log-out-outline" label={t('signOut.action')} onPress={signOut.run} />;
 }

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +18,7 @@ interface RouteMenuProps {
 }
 
 export function RouteMenu({ route, points }: RouteMenuProps) {
+  const router = useRouter();
   const { t } = useTranslation(['routes', 'common']);
   const { routes } = useUserServices();
   const deleteRoute = useDeleteRoute(route);
@@ -25,8 +27,9 @@ export function RouteMenu({ route, points }: RouteMenuProps) {
   const [editedRoute, setEditedRoute] = useState<RouteRecord | null>(null);
 
   async function saveDetails(base: RouteRecord, values: RouteFormValues) {
-    await routes.updateRoute(base, values);
+    const { id } = await routes.updateRoute(base, values);
     setEditedRoute(null);
+    if (id !== base.id) router.replace(`/routes/${id}`);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { usePickGpxFile } from '@/components/gpx/usePickGpxFile';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
+import { useBackHandler } from '@/components/ui/useBackHandler';
 import { spacing } from '@/lib/theme/tokens';
 
 interface RouteListHeaderProps {
@@ -17,7 +19,8 @@ interface RouteListHeaderProps {
 export function RouteListHeader({ query, onQueryChange }: RouteListHeaderProps) {
   const { t } = useTranslation('routes');
   const pickGpxFile = usePickGpxFile();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isSearchOpen, setIsSearchOpen] = useState(query !== '');
+  useBackHandler(closeSearch, useIsFocused() && isSearchOpen);
 
   function closeSearch() {
     setIsSearchOpen(false);

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { useRoutes } from '@/lib/routes/useRoutes';
@@ -9,7 +8,7 @@ import { useSyncStatus } from '@/lib/sync/useSyncStatus';
 import { SYNC_PHASE_APPEARANCES } from './syncAppearances';
 
 /** Renders nothing while sync works normally, and otherwise leads to the sync screen. */
-export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+export function SyncBanner() {
   const { t } = useTranslation('sync');
   const router = useRouter();
   const { phase, unsyncedCount, lastPulledAtMs } = useSyncStatus();
@@ -31,7 +30,6 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       {...SYNC_PHASE_APPEARANCES[phase]}
       message={getMessage()}
       onPress={() => router.navigate('/sync')}
-      style={style}
     />
   );
 }

@@ -1,11 +1,10 @@
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 
-type CountedRoute = Pick<RouteRecord, 'kind' | 'distanceM' | 'climbM' | 'conflictRouteId'>;
-
-/** Counts recorded activities only. A conflict copy would count the same activity twice. */
-export function computeActivityTotals(routes: readonly CountedRoute[]) {
+/** Counts recorded activities. A conflict copy counts only once its other version is deleted. */
+export function computeActivityTotals(routes: readonly RouteRecord[]) {
+  const routeIds = new Set<string | null>(routes.map(({ id }) => id));
   const activities = routes.filter(
-    ({ kind, conflictRouteId }) => kind === 'recorded' && conflictRouteId === null,
+    ({ kind, conflictRouteId }) => kind === 'recorded' && !routeIds.has(conflictRouteId),
   );
 
   return {

@@ -20,7 +20,7 @@ function reportUnlessApiError(error: unknown): void {
   if (!(error instanceof ApiError)) reportError(error);
 }
 
-/** Keeps the session's user and the units preference in step with the server. */
+/** Keeps the session's user and the units preference synchronized with the server. */
 export function createAccount(dependencies: AccountDependencies) {
   const { api, network, platform, preferences, session, storage, userId } = dependencies;
   const enqueueTask = createTaskQueue();

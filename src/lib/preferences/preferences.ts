@@ -1,17 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Units } from '@/lib/format/units';
+import { DEFAULT_LANGUAGE, type Language } from '@/lib/i18n/languages';
 import type { RecordStore } from '@/lib/storage/recordStore';
+import type { Appearance } from '@/lib/theme/theme';
 
 const PREFERENCES_KEY = 'preferences';
 
 export interface PreferenceValues {
-  language: 'fr' | 'en';
-  appearance: 'system' | 'light' | 'dark';
-  units: 'metric' | 'imperial';
+  language: Language;
+  appearance: Appearance;
+  units: Units;
 }
 
 const DEFAULT_PREFERENCES: PreferenceValues = {
-  language: 'fr',
+  language: DEFAULT_LANGUAGE,
   appearance: 'system',
   units: 'metric',
 };

@@ -49,7 +49,7 @@ export function createSyncEngine({
   const failureCountByRouteId = new Map<string, number>();
   let queuedRun: Promise<void> | null = null;
 
-  async function pull(): Promise<void> {
+  async function pullRoutes(): Promise<void> {
     const startCursor = (await storage.records.read<number>(CURSOR_KEY)) ?? 0;
     await pullChanges(context, startCursor, (cursor) => storage.records.write(CURSOR_KEY, cursor));
     const lastPulledAtMs = Date.now();
@@ -83,7 +83,7 @@ export function createSyncEngine({
     let hasConflict = false;
 
     // Edits still upload after a pull that a full disk interrupted.
-    await pull().catch(recordError);
+    await pullRoutes().catch(recordError);
     for (const routeId of listPendingRouteIds()) {
       if (!canReachServer()) break;
       try {
@@ -96,11 +96,11 @@ export function createSyncEngine({
       }
     }
     // A conflict copy is a new route, which only a pull brings.
-    if (hasConflict && canReachServer()) await pull().catch(recordError);
+    if (hasConflict && canReachServer()) await pullRoutes().catch(recordError);
     return errors;
   }
 
-  async function run(): Promise<void> {
+  async function executeRun(): Promise<void> {
     queuedRun = null;
     if (context.signal.aborted) return;
     store.setState({ isSyncing: true });
@@ -120,7 +120,7 @@ export function createSyncEngine({
 
     /** Never rejects. Calls made during a run share the one run that follows it. */
     runSync(): Promise<void> {
-      queuedRun ??= enqueueTask(run);
+      queuedRun ??= enqueueTask(executeRun);
       return queuedRun;
     },
 

@@ -18,6 +18,12 @@ async function openRoute(overrides: Partial<Schema<'RouteWrite'>> = {}) {
   return { ...context, routeId: id };
 }
 
+async function openFormWithName(name: string) {
+  await pressControl('Plus d’options');
+  await pressControl('Modifier le nom et les détails');
+  fireEvent.changeText(await screen.findByLabelText('Nom'), name);
+}
+
 async function chooseVisibility(name: RegExp) {
   await pressControl('Partager');
   await pressControl(name, 'radio');
@@ -26,10 +32,23 @@ async function chooseVisibility(name: RegExp) {
 describe('Route Detail', () => {
   it('renames the route', async () => {
     await openRoute();
-    await pressControl('Plus d’options');
-    await pressControl('Modifier le nom et les détails');
+    await openFormWithName('Lac Vert');
 
-    fireEvent.changeText(await screen.findByLabelText('Nom'), 'Lac Vert');
+    await pressControl('Enregistrer');
+
+    expect(await screen.findByRole('heading', { name: 'Lac Vert' })).toBeOnTheScreen();
+  });
+
+  it('opens the new route when the edit conflicts with a pending version', async () => {
+    const { fakeApi, routes, sync, routeId } = await openRoute();
+    await openFormWithName('Lac Vert');
+    await act(async () => {
+      fakeApi.server.updateRoute(routeId, { name: 'Lac Blanc' });
+      await sync.syncNow();
+      fakeApi.failRequests('PUT /routes/:id', 'lostRequest');
+      await routes.addPhotos(routeId, ['local-1.jpg']);
+    });
+
     await pressControl('Enregistrer');
 
     expect(await screen.findByRole('heading', { name: 'Lac Vert' })).toBeOnTheScreen();

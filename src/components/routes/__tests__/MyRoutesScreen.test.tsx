@@ -16,6 +16,11 @@ async function renderLibrary() {
   return context;
 }
 
+function searchRoutes(query: string) {
+  fireEvent.press(screen.getByRole('button', { name: 'Rechercher un parcours' }));
+  fireEvent.changeText(screen.getByLabelText('Rechercher un parcours'), query);
+}
+
 describe('My Routes', () => {
   it('offers to create or import a route when the account is empty', async () => {
     await renderApp();
@@ -44,10 +49,18 @@ describe('My Routes', () => {
 
   it('lists every route again after a search with no match', async () => {
     await renderLibrary();
-    fireEvent.press(screen.getByRole('button', { name: 'Rechercher un parcours' }));
-    fireEvent.changeText(screen.getByLabelText('Rechercher un parcours'), 'everest');
+    searchRoutes('everest');
 
     fireEvent.press(screen.getByRole('button', { name: 'Tout afficher' }));
+
+    expect(await screen.findByText('Crêt du Loup')).toBeOnTheScreen();
+  });
+
+  it('closes the search with the back button', async () => {
+    const { platform } = await renderLibrary();
+    searchRoutes('everest');
+
+    act(() => void platform.backButton.press());
 
     expect(await screen.findByText('Crêt du Loup')).toBeOnTheScreen();
   });

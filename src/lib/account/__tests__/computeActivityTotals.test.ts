@@ -3,6 +3,7 @@ import { buildRouteRecord } from '@test/routeBuilders';
 import { computeActivityTotals } from '../computeActivityTotals';
 
 const ACTIVITY = buildRouteRecord({ kind: 'recorded', distanceM: 10_000, climbM: 900 });
+const CONFLICT_COPY = buildRouteRecord({ kind: 'recorded', conflictRouteId: ACTIVITY.id });
 
 it('sums activities, counting an unknown climb as zero', () => {
   const totals = computeActivityTotals([ACTIVITY, { ...ACTIVITY, climbM: null }]);
@@ -10,11 +11,14 @@ it('sums activities, counting an unknown climb as zero', () => {
   expect(totals).toEqual({ activityCount: 2, distanceM: 20_000, climbM: 900 });
 });
 
-it('excludes planned routes and conflict copies', () => {
-  const totals = computeActivityTotals([
-    { ...ACTIVITY, kind: 'planned' },
-    { ...ACTIVITY, conflictRouteId: ACTIVITY.id },
-  ]);
+it('excludes planned routes', () => {
+  expect(computeActivityTotals([{ ...ACTIVITY, kind: 'planned' }]).activityCount).toBe(0);
+});
 
-  expect(totals).toEqual({ activityCount: 0, distanceM: 0, climbM: 0 });
+it('counts an activity and its conflict copy once', () => {
+  expect(computeActivityTotals([ACTIVITY, CONFLICT_COPY]).activityCount).toBe(1);
+});
+
+it('counts a conflict copy whose other version is deleted', () => {
+  expect(computeActivityTotals([CONFLICT_COPY]).activityCount).toBe(1);
 });

@@ -100,7 +100,7 @@ describe.each([
 });
 
 describe('a device back after 40 days', () => {
-  it('does not revive a route by repeating an upload whose response was lost', async () => {
+  it('does not restore a deleted route by repeating an upload whose response was lost', async () => {
     const { phone, tablet, routeId } = await createSyncedDevices();
     await tablet.editRoute(routeId, { name: 'Edited' });
     tablet.fakeApi.failNextRequest('PUT /routes/:id', 'lostResponse');
