@@ -8,6 +8,7 @@ export function buildFix(overrides: Partial<LocationFix> = {}): LocationFix {
     timestampMs: Date.now(),
     accuracyM: 5,
     altitudeM: 1000,
+    speedMps: 1,
     courseDeg: null,
     ...overrides,
   };
@@ -42,6 +43,7 @@ export function buildFixSequence({
       ...buildCoordinate({ eastM, northM: northM + speedMps * elapsedS }),
       timestampMs: startMs + elapsedS * 1000,
       altitudeM: altitudeM + climbRateMps * elapsedS,
+      speedMps: Math.abs(speedMps),
       accuracyM,
     });
   });

@@ -94,7 +94,7 @@ export function buildNativeLocation(
       altitude: fix.altitudeM,
       altitudeAccuracy: 4,
       heading: fix.courseDeg,
-      speed: 1,
+      speed: fix.speedMps,
       ...coords,
     },
   };

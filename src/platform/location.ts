@@ -4,7 +4,9 @@ export interface LocationFix {
   lon: number;
   timestampMs: number;
   accuracyM: number | null;
+  /** Above mean sea level. */
   altitudeM: number | null;
+  speedMps: number | null;
   /** Direction of travel, clockwise from true north. */
   courseDeg: number | null;
 }
@@ -31,7 +33,7 @@ export interface LocationAdapter {
   requestAccess(): Promise<LocationAccess>;
   /** Background updates also run after a refusal, so the answer is not returned. */
   requestBackgroundAccess(): Promise<void>;
-  getCurrentFix(): Promise<LocationFix>;
+  getCurrentFix(): Promise<Pick<LocationFix, 'lat' | 'lon'>>;
   /** Foreground only. */
   watchFixes(onFix: (fix: LocationFix) => void): Promise<LocationSubscription>;
   /** Compass heading in degrees from north. Foreground only. */

@@ -18,9 +18,9 @@ const fixListeners = new Set<(fix: LocationFix) => void>();
 let currentTrack: readonly TrackPoint[] = demoTrail;
 let getPosition = createTrackWalker(currentTrack);
 
-function buildFix(walkedM: number, timestampMs: number): LocationFix {
+function buildFix(walkedM: number, speedMps: number, timestampMs: number): LocationFix {
   const { deviationM, accuracyM } = gpsStore.getState();
-  return { ...getPosition(walkedM, deviationM), accuracyM, timestampMs };
+  return { ...getPosition(walkedM, deviationM), accuracyM, speedMps, timestampMs };
 }
 
 function watchFixes(onFix: (fix: LocationFix) => void) {
@@ -43,7 +43,7 @@ export const simulatedLocation: LocationAdapter = {
   getCurrentFix() {
     const { hasSignal, walkedM } = gpsStore.getState();
     if (!hasSignal) return Promise.reject(new Error('The simulated GPS has no signal'));
-    return Promise.resolve(buildFix(walkedM, Date.now()));
+    return Promise.resolve(buildFix(walkedM, 0, Date.now()));
   },
   watchFixes,
   watchHeading: (onHeading) => watchFixes((fix) => onHeading(fix.courseDeg ?? 0)),
@@ -71,14 +71,14 @@ export function startSimulatedGps(services: Services): void {
 
     const recording = userServices?.recorder.store.getState().outing?.recording;
     const gps = gpsStore.getState();
-    const stepM = recording?.state === 'recording' ? gps.speedKmh / KMH_PER_MPS : 0;
+    const speedMps = recording?.state === 'recording' ? gps.speedKmh / KMH_PER_MPS : 0;
     const fixes: LocationFix[] = [];
     let walkedM = recording ? gps.walkedM : 0;
     lastFixMs = Math.max(lastFixMs, nowMs - MAX_BATCH_DURATION_MS);
     while (lastFixMs + FIX_INTERVAL_MS <= nowMs) {
       lastFixMs += FIX_INTERVAL_MS;
-      walkedM += stepM;
-      fixes.push(buildFix(walkedM, lastFixMs));
+      walkedM += (speedMps * FIX_INTERVAL_MS) / 1000;
+      fixes.push(buildFix(walkedM, speedMps, lastFixMs));
     }
     if (walkedM !== gps.walkedM) gpsStore.setState({ walkedM });
 

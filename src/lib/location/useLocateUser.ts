@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reportError } from '@/lib/errors/reportError';
 import type { Coordinate } from '@/lib/routes/types';
 import { useServices } from '@/lib/services/context';
-import type { LocationAdapter, LocationFix } from '@/platform/location';
+import type { LocationAdapter } from '@/platform/location';
 
 /** Indoors, Android can wait for a fix indefinitely. */
 const FIX_TIMEOUT_MS = 15_000;
@@ -40,7 +40,7 @@ export function useLocateUser(): { locateUser: () => Promise<LocateResult>; isLo
   return { locateUser, isLocating };
 }
 
-function getFixWithinTimeout(location: LocationAdapter): Promise<LocationFix | null> {
+function getFixWithinTimeout(location: LocationAdapter): Promise<Coordinate | null> {
   return new Promise((resolve, reject) => {
     const timeout = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     location

@@ -1,10 +1,14 @@
 import { computeDistanceM } from '@/lib/geo/distance';
-import type { TrackPoint } from '@/lib/routes/types';
+import type { Coordinate, TrackPoint } from '@/lib/routes/types';
 import type { LocationFix } from '@/platform/location';
 
 const MAX_ACCURACY_M = 30;
 const SAMPLE_INTERVAL_MS = 2000;
 const SAMPLE_DISTANCE_M = 5;
+/** Above the noise of a stationary receiver's speed, which comes from the Doppler shift. */
+const MIN_MOVING_SPEED_MPS = 0.5;
+/** A fix's accuracy is only a 68 % bound, and the previous point has an error of its own. */
+const DRIFT_TO_ACCURACY_RATIO = 2;
 const ALTITUDE_TIME_CONSTANT_MS = 45_000;
 /** About 10 cm. */
 const COORDINATE_DECIMALS = 6;
@@ -40,12 +44,20 @@ export function sampleFix(
   if (previousMs < segmentStartedAtMs)
     return { ...buildPoint(fix, fix.altitudeM), isSegmentStart: true };
 
+  const { lat, lon } = isStationaryDrift(fix, previous) ? previous : fix;
+  const stepM = computeDistanceM(previous, { lat, lon });
   const intervalMs = fix.timestampMs - previousMs;
-  const isDue =
-    intervalMs >= SAMPLE_INTERVAL_MS || computeDistanceM(previous, fix) >= SAMPLE_DISTANCE_M;
-  return isDue
-    ? buildPoint(fix, smoothAltitude(previous.ele ?? null, fix.altitudeM, intervalMs))
-    : null;
+  if (intervalMs < SAMPLE_INTERVAL_MS && stepM < SAMPLE_DISTANCE_M) return null;
+
+  const elevationM = smoothAltitude(previous.ele ?? null, fix.altitudeM, intervalMs);
+  return buildPoint({ ...fix, lat, lon }, elevationM);
+}
+
+/** A slow walk, or one without a reported speed, still counts once it leaves the drift radius. */
+function isStationaryDrift(fix: LocationFix, previous: Coordinate): boolean {
+  const isMoving = (fix.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
+  const driftRadiusM = (fix.accuracyM ?? 0) * DRIFT_TO_ACCURACY_RATIO;
+  return !isMoving && computeDistanceM(previous, fix) < driftRadiusM;
 }
 
 /** Exponential moving average. Raw GPS altitude drifts by more than the climb hysteresis. */

@@ -50,12 +50,11 @@ export const nativeLocation: LocationAdapter = {
   },
 
   async getCurrentFix() {
-    return convertLocation(
-      await Location.getCurrentPositionAsync({
-        ...NO_SETTINGS_DIALOG,
-        accuracy: Location.Accuracy.High,
-      }),
-    );
+    const { coords } = await Location.getCurrentPositionAsync({
+      ...NO_SETTINGS_DIALOG,
+      accuracy: Location.Accuracy.High,
+    });
+    return { lat: coords.latitude, lon: coords.longitude };
   },
 
   watchFixes(onFix) {

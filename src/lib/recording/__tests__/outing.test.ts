@@ -3,6 +3,7 @@ import type { LocationFix } from '@/platform/location';
 import { createGaussianNoise } from '@test/createGaussianNoise';
 import { buildFix, buildFixSequence } from '@test/fixBuilders';
 import { buildOuting } from '@test/outingBuilders';
+import { buildCoordinate } from '@test/trackBuilders';
 
 import { applyFixes, deactivateOuting, type Outing } from '../outing';
 import { listPoints } from '../recordedTrack';
@@ -12,15 +13,20 @@ function listSampleTimesS(outing: Outing): number[] {
   return listPoints(outing.track).map((point) => Date.parse(point.t) / 1000);
 }
 
-/** Adds noise with a standard deviation of 3 m and a correlation time of 10 s. */
-function addAltitudeDrift(fixes: LocationFix[], seed: number): LocationFix[] {
+/** Samples, one per second, with a standard deviation of 3 m and a correlation time of 10 s. */
+function createDrift(seed: number): () => number {
   const correlation = 0.9;
   const getNoise = createGaussianNoise(seed);
   let driftM = 0;
-  return fixes.map((fix) => {
+  return () => {
     driftM = correlation * driftM + 3 * Math.sqrt(1 - correlation ** 2) * getNoise();
-    return { ...fix, altitudeM: (fix.altitudeM ?? 0) + driftM };
-  });
+    return driftM;
+  };
+}
+
+function addAltitudeDrift(fixes: LocationFix[], seed: number): LocationFix[] {
+  const getDriftM = createDrift(seed);
+  return fixes.map((fix) => ({ ...fix, altitudeM: (fix.altitudeM ?? 0) + getDriftM() }));
 }
 
 describe('sampling', () => {
@@ -45,6 +51,36 @@ describe('sampling', () => {
 
     expect(listPoints(outing.track)).toHaveLength(expectedCount);
   });
+});
+
+describe('a 30-minute break without a pause', () => {
+  const getEastDriftM = createDrift(1);
+  const getNorthDriftM = createDrift(2);
+  const { track } = buildOuting(
+    buildFixSequence({ startMs: 0, durationS: 1800, speedMps: 0.1, accuracyM: 8 }).map((fix) => ({
+      ...fix,
+      ...buildCoordinate({ eastM: getEastDriftM(), northM: getNorthDriftM() }),
+    })),
+  );
+
+  it('adds no distance with 3 m of drift', () => {
+    expect(track.distanceM).toBe(0);
+  });
+
+  it('still takes one sample per 2 s', () => {
+    expect(listPoints(track)).toHaveLength(900);
+  });
+});
+
+it.each([
+  { condition: 'at 0.25 m/s', speedMps: 0.25, reportedSpeedMps: 0.25 },
+  { condition: 'with no reported speed', speedMps: 1, reportedSpeedMps: null },
+])('measures a 1 km walk $condition within 2 percent', ({ speedMps, reportedSpeedMps }) => {
+  const fixes = buildFixSequence({ startMs: 0, durationS: 1000 / speedMps, speedMps });
+
+  const { track } = buildOuting(fixes.map((fix) => ({ ...fix, speedMps: reportedSpeedMps })));
+
+  expect(Math.abs(track.distanceM - 1000)).toBeLessThan(20);
 });
 
 describe('batches', () => {

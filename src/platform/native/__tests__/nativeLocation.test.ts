@@ -67,18 +67,10 @@ describe('fixes', () => {
     );
   });
 
-  it.each([
-    ['Android', { accuracy: 0, altitude: 0, altitudeAccuracy: 0, heading: 0 }],
-    ['iOS', { accuracy: -1, altitude: 12, altitudeAccuracy: -1, heading: -1 }],
-  ])('have null for what %s reports as unknown', async (_system, coords) => {
-    locationModule.getCurrentPositionAsync.mockResolvedValue(buildNativeLocation(fix, coords));
+  it('give their coordinates on demand', async () => {
+    locationModule.getCurrentPositionAsync.mockResolvedValue(buildNativeLocation(fix));
 
-    expect(await nativeLocation.getCurrentFix()).toEqual({
-      ...fix,
-      accuracyM: null,
-      altitudeM: null,
-      courseDeg: null,
-    });
+    expect(await nativeLocation.getCurrentFix()).toEqual({ lat: fix.lat, lon: fix.lon });
   });
 });
 
