@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -10,15 +10,22 @@ import { useIsOnline } from '@/lib/network/useIsOnline';
 import { durationsMs, spacing } from '@/lib/theme/tokens';
 import { type ThemeColor, useColor } from '@/lib/theme/useColor';
 
-interface PhotoProps {
+interface PhotoProps extends Pick<ImageProps, 'allowDownscaling'> {
   /** A media key or a server-relative path. */
   photo: string;
   contentFit: 'cover' | 'contain';
   placeholderColor: ThemeColor;
+  onLoad?: (aspectRatio: number) => void;
 }
 
 /** Fills its parent. A photo that failed offline loads again when the network returns. */
-export function Photo({ photo, contentFit, placeholderColor }: PhotoProps) {
+export function Photo({
+  photo,
+  contentFit,
+  allowDownscaling,
+  placeholderColor,
+  onLoad,
+}: PhotoProps) {
   const { t } = useTranslation('photos');
   const source = useImageSource(photo);
   const isOnline = useIsOnline();
@@ -46,8 +53,12 @@ export function Photo({ photo, contentFit, placeholderColor }: PhotoProps) {
       <Image
         source={source}
         contentFit={contentFit}
+        allowDownscaling={allowDownscaling}
         transition={durationsMs.normal}
-        onLoad={() => setStatus('loaded')}
+        onLoad={({ source: { width, height } }) => {
+          setStatus('loaded');
+          onLoad?.(width / height);
+        }}
         onError={() => setStatus(isOnline ? 'failed' : 'failedOffline')}
         style={StyleSheet.absoluteFill}
       />

@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { mapPillStyle } from '@/components/map/mapPillStyle';
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalLayer } from '@/components/ui/overlay/ModalLayer';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +14,10 @@ import { darkColors } from '@/lib/theme/colors';
 import { mapColors, spacing } from '@/lib/theme/tokens';
 
 import { Photo } from './Photo';
+
+const MAX_ZOOM_SCALE = 4;
+
+const renderPhoto = (photo: string) => <FittedPhoto photo={photo} />;
 
 export interface PhotoViewerProps {
   /** Media keys or server-relative paths. */
@@ -24,14 +30,13 @@ export interface PhotoViewerProps {
 
 export function PhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoViewerProps) {
   const { t } = useTranslation('photos');
-  const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlatList<string>>(null);
-  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const lastIndex = photos.length - 1;
-  const currentIndex = Math.max(0, Math.min(scrolledIndex, lastIndex));
+  const currentIndex = Math.min(selectedIndex, lastIndex);
 
-  const scrollToIndex = (index: number) => listRef.current?.scrollToIndex({ index });
+  const showPhoto = (index: number) => galleryRef.current?.setIndex(index);
 
   async function removeCurrentPhoto() {
     const photo = photos[currentIndex];
@@ -42,23 +47,16 @@ export function PhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoVi
   return (
     <ModalLayer onDismiss={onClose}>
       <View role="dialog" aria-modal aria-label={t('viewer')} style={styles.viewer}>
-        <FlatList
-          ref={listRef}
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          data={photos}
+        <Gallery
+          // The gallery does not adjust its index or its zoom when an item is removed.
+          key={photos.length}
+          ref={galleryRef}
+          data={[...photos]}
           keyExtractor={(photo) => photo}
-          initialScrollIndex={Math.min(initialIndex, lastIndex)}
-          getItemLayout={(_photos, index) => ({ length: width, offset: width * index, index })}
-          onScroll={(event) =>
-            setScrolledIndex(Math.round(event.nativeEvent.contentOffset.x / width))
-          }
-          renderItem={({ item }) => (
-            <View style={{ width, height }}>
-              <Photo photo={item} contentFit="contain" placeholderColor={mapColors.onControl} />
-            </View>
-          )}
+          renderItem={renderPhoto}
+          initialIndex={currentIndex}
+          maxScale={MAX_ZOOM_SCALE}
+          onIndexChange={setSelectedIndex}
         />
         <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
           <IconButton
@@ -76,22 +74,42 @@ export function PhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoVi
               icon="chevron-back"
               label={t('previous')}
               isDisabled={currentIndex === 0}
-              onPress={() => scrollToIndex(currentIndex - 1)}
+              onPress={() => showPhoto(currentIndex - 1)}
             />
-            <Text aria-live="polite" variant="bodyStrong" color={mapColors.onControl}>
-              {t('position', { position: currentIndex + 1, total: photos.length })}
-            </Text>
+            <View style={mapPillStyle}>
+              <Text aria-live="polite" variant="bodyStrong" color={mapColors.onControl}>
+                {t('position', { position: currentIndex + 1, total: photos.length })}
+              </Text>
+            </View>
             <IconButton
               variant="map"
               icon="chevron-forward"
               label={t('next')}
               isDisabled={currentIndex === lastIndex}
-              onPress={() => scrollToIndex(currentIndex + 1)}
+              onPress={() => showPhoto(currentIndex + 1)}
             />
           </View>
         )}
       </View>
     </ModalLayer>
+  );
+}
+
+/** Takes the photo's own shape, so that panning a zoomed photo stops at its edges. */
+function FittedPhoto({ photo }: { photo: string }) {
+  const frame = useSafeAreaFrame();
+  const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
+
+  return (
+    <View style={fitContainer(aspectRatio, frame)}>
+      <Photo
+        photo={photo}
+        contentFit="contain"
+        allowDownscaling={false}
+        placeholderColor={mapColors.onControl}
+        onLoad={setAspectRatio}
+      />
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { FlatList } from 'react-native';
 
 import { createTestContext } from '@test/createTestContext';
 import { mockPhotoPicker } from '@test/mockPhotoPicker';
@@ -57,15 +56,13 @@ describe('PhotoGallery', () => {
 });
 
 describe('PhotoViewer', () => {
-  it('follows a swipe to the next photo', async () => {
+  it('moves to the next photo', async () => {
     await renderRouteWithPhotos(4);
     await pressControl('Photo 2 sur 4');
 
-    fireEvent.scroll(screen.getByLabelText('Photos').findByType(FlatList), {
-      nativeEvent: { contentOffset: { x: 2 * 390 } },
-    });
+    await pressControl('Photo suivante');
 
-    expect(screen.getByText('Photo 3 sur 4')).toBeOnTheScreen();
+    expect(await screen.findByText('Photo 3 sur 4')).toBeOnTheScreen();
   });
 
   it('removes the photo on display after confirmation', async () => {
