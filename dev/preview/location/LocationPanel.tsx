@@ -3,19 +3,21 @@ import { useStore } from 'zustand';
 import type { LocationAccess } from '@/platform/location';
 
 import { gpsStore } from './gpsStore';
+import { PanelSwitch } from '../shell/PanelSwitch';
 
 const ACCESS_LABELS: Record<LocationAccess, string> = {
   granted: 'Granted',
   undetermined: 'Not asked yet',
   approximate: 'Approximate only',
   denied: 'Denied',
-  servicesOff: 'Location services off',
+  servicesOff: 'Location off',
 };
 
+const SLIDER_STEP = 5;
 const SLIDERS = [
   { setting: 'speedKmh', label: 'Speed', unit: 'km/h', min: 0, max: 200 },
-  { setting: 'deviationM', label: 'Deviation', unit: 'm', min: 0, max: 200 },
-  { setting: 'accuracyM', label: 'Accuracy', unit: 'm', min: 3, max: 100 },
+  { setting: 'deviationM', label: 'Off route', unit: 'm', min: 0, max: 200 },
+  { setting: 'accuracyM', label: 'Accuracy', unit: 'm', min: 5, max: 100 },
 ] as const;
 
 export function LocationPanel() {
@@ -37,27 +39,31 @@ export function LocationPanel() {
           ))}
         </select>
       </label>
-      <label>
-        Signal
-        <input
-          type="checkbox"
-          checked={gps.hasSignal}
-          onChange={(event) => gpsStore.setState({ hasSignal: event.target.checked })}
-        />
-      </label>
+      <PanelSwitch
+        label="Signal"
+        value={gps.hasSignal}
+        onChange={(hasSignal) => gpsStore.setState({ hasSignal })}
+      />
       {SLIDERS.map(({ setting, label, unit, min, max }) => (
         <label key={setting}>
-          {label}: {gps[setting]} {unit}
+          {label}
+          <span className="preview-value">
+            {gps[setting]} {unit}
+          </span>
           <input
             type="range"
             min={min}
             max={max}
+            step={SLIDER_STEP}
             value={gps[setting]}
             onChange={(event) => gpsStore.setState({ [setting]: event.target.valueAsNumber })}
           />
         </label>
       ))}
-      <p>Background location is {gps.hasBackgroundUpdates ? 'on' : 'off'}.</p>
+      <label>
+        Background location<output>{gps.hasBackgroundUpdates ? 'On' : 'Off'}</output>
+      </label>
+      <p>The position moves only while recording. Over 50 m off route for 20 s raises the alert.</p>
     </section>
   );
 }

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { notificationStore } from './simulatedNotifications';
+import { PanelSwitch } from '../shell/PanelSwitch';
 
 export function NotificationsPanel() {
   const { isPermitted, notifications } = useStore(notificationStore);
@@ -8,18 +9,15 @@ export function NotificationsPanel() {
   return (
     <section>
       <h2>Notifications</h2>
-      <label>
-        Permitted
-        <input
-          type="checkbox"
-          checked={isPermitted}
-          onChange={(event) => notificationStore.setState({ isPermitted: event.target.checked })}
-        />
-      </label>
+      <PanelSwitch
+        label="Allow notifications"
+        value={isPermitted}
+        onChange={(value) => notificationStore.setState({ isPermitted: value })}
+      />
+      {notifications.length === 0 && <p>Notifications appear here.</p>}
       {notifications.map(({ id, title, body }) => (
-        <p key={id}>
+        <p key={id} className="preview-notification">
           <strong>{title}</strong>
-          <br />
           {body}
         </p>
       ))}

@@ -12,7 +12,7 @@ async function describeLastEmail(): Promise<string> {
     const { emails } = (await response.json()) as { emails: { to: string; code: string }[] };
     return emails[0] ? `${emails[0].code} for ${emails[0].to}` : 'none';
   } catch {
-    return 'API unreachable';
+    return 'unavailable offline';
   }
 }
 
@@ -28,12 +28,17 @@ export function AccountsPanel() {
     <section>
       <h2>Test logins</h2>
       {testAccounts.slice(0, LISTED_ACCOUNT_COUNT).map(({ email }) => (
-        <p key={email}>
-          <code>{email}</code> with <code>000000</code>
-        </p>
+        <div key={email} className="preview-row">
+          <code>{email}</code>
+          <span>
+            code <code>000000</code>
+          </span>
+        </div>
       ))}
       <p>
-        Any other address gets an empty account. Last emailed code: <code>{lastEmail}</code>
+        Any other address gets an empty account.
+        <br />
+        Last emailed code: {lastEmail}
       </p>
     </section>
   );

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { PanelSwitch } from './PanelSwitch';
 import { deviceSettings } from '../device/deviceSettings';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -10,16 +11,11 @@ export function DevicePanel() {
   return (
     <section>
       <h2>Phone</h2>
-      <label>
-        Airplane mode
-        <input
-          type="checkbox"
-          checked={isAirplaneModeOn}
-          onChange={({ target }) =>
-            void deviceSettings.setState({ isAirplaneModeOn: target.checked })
-          }
-        />
-      </label>
+      <PanelSwitch
+        label="Airplane mode"
+        value={isAirplaneModeOn}
+        onChange={(value) => deviceSettings.setState({ isAirplaneModeOn: value })}
+      />
       <label>
         Free storage (MB)
         <input
@@ -31,7 +27,7 @@ export function DevicePanel() {
           }
         />
       </label>
-      <p>Escape is Android’s back button. Reloading the page kills the app.</p>
+      <p>Esc is the back button. Reloading kills the app.</p>
     </section>
   );
 }

@@ -19,8 +19,11 @@ export function PreviewShell({ children }: PropsWithChildren) {
         <SystemDialog />
       </div>
       {phoneFrame && (
-        <aside className="preview-panel" lang="en">
-          <h1>Lacet preview</h1>
+        <aside className="preview-panel" lang="en" style={{ height: phoneFrame.height }}>
+          <header>
+            <h1>Lacet preview</h1>
+            <p>By default, the map is blank outside the demo region.</p>
+          </header>
           <AccountsPanel />
           <DevicePanel />
           <LocationPanel />

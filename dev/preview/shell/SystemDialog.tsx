@@ -11,7 +11,9 @@ export function SystemDialog() {
   return (
     <dialog open className="preview-panel preview-dialog" aria-label={title} lang="en">
       <h1>{title}</h1>
-      {sharedText !== null && <output>{sharedText}</output>}
+      <output>
+        {sharedText ?? 'Change permissions in the side panel, which a wide window shows.'}
+      </output>
       <button onClick={() => systemActivity.setState(systemActivity.getInitialState())}>
         Done
       </button>

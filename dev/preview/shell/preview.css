@@ -60,15 +60,17 @@
 
 .preview-panel {
   width: 340px;
-  max-height: calc(100vh - 40px);
   overflow-y: auto;
   color: #141714;
   font:
     14px/20px Barlow_500Medium,
     sans-serif;
 }
+.preview-panel header {
+  margin-bottom: 10px;
+}
 .preview-panel h1 {
-  margin: 0 0 12px;
+  margin: 0;
   font:
     28px/32px BarlowCondensed_700Bold,
     sans-serif;
@@ -84,26 +86,35 @@
 }
 .preview-panel section {
   margin-bottom: 10px;
-  padding: 12px 16px;
+  padding: 10px 16px;
   border: 1px solid #dfe1dc;
   border-radius: 18px;
   background: #fff;
 }
 .preview-panel p {
-  margin: 4px 0;
+  margin: 4px 0 0;
   color: #4f5752;
+  font-size: 13px;
+  line-height: 18px;
+  overflow-wrap: anywhere;
 }
 .preview-panel code {
   color: #141714;
   font-size: 13px;
   user-select: all;
 }
-.preview-panel label {
+.preview-panel label,
+.preview-row {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 12px;
   min-height: 32px;
+}
+.preview-panel label output,
+.preview-value {
+  margin-left: auto;
+  color: #4f5752;
 }
 .preview-panel :is(input, select, button) {
   accent-color: #b4532a;
@@ -111,11 +122,40 @@
 }
 .preview-panel :is(input[type='number'], select, button) {
   box-sizing: border-box;
-  width: 130px;
+  width: 150px;
   padding: 3px 8px;
   border: 1px solid #dfe1dc;
   border-radius: 8px;
   background: #f7f7f4;
+}
+.preview-panel input[type='range'] {
+  width: 150px;
+  margin: 0;
+}
+.preview-panel [role='switch'] {
+  width: 36px;
+  height: 22px;
+  margin: 0;
+  border-radius: 11px;
+  background: #868e88 radial-gradient(circle, #fff 8px, transparent 8.5px) left / 22px no-repeat;
+  appearance: none;
+  cursor: pointer;
+}
+.preview-panel [role='switch']:checked {
+  background-color: #b4532a;
+  background-position: right;
+}
+.preview-panel .preview-notification {
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: #f7e9e1;
+  color: #141714;
+}
+.preview-notification strong {
+  display: block;
+  font:
+    14px/20px Barlow_700Bold,
+    sans-serif;
 }
 
 .preview-dialog {
@@ -130,7 +170,7 @@
 }
 .preview-dialog output {
   display: block;
-  margin-bottom: 12px;
+  margin: 12px 0;
   overflow-wrap: anywhere;
   user-select: text;
 }
