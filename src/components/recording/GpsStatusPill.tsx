@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { mapPillStyle } from '@/components/map/mapPillStyle';
 import { Text } from '@/components/ui/Text';
 import { joinLabels } from '@/lib/format/joinLabels';
 import { getGpsQuality } from '@/lib/recording/gpsQuality';
 import type { Recording } from '@/lib/recording/recording';
 import { useNowMs } from '@/lib/recording/useNowMs';
-import { mapColors, radii, shadows, sizes, spacing } from '@/lib/theme/tokens';
+import { mapColors, spacing } from '@/lib/theme/tokens';
 import type { LocationFix } from '@/platform/location';
 
 import { type DotStatus, StatusDot } from './StatusDot';
@@ -45,16 +46,6 @@ function Pill({ status, label }: { status: DotStatus; label: string }) {
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexShrink: 1,
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sheetGutter,
-    borderRadius: radii.pill,
-    backgroundColor: mapColors.control,
-    boxShadow: shadows.floating,
-  },
+  pill: { ...mapPillStyle, paddingHorizontal: spacing.sheetGutter },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RouteOption } from '@/components/offline/RouteOption';
@@ -44,10 +44,7 @@ function RoutePickerSheet({ initialPosition, onClose }: RoutePickerSheetProps) {
   const routes = useRoutes();
   const [position] = useState(initialPosition);
   const describeRoute = useDescribeRoute(position);
-  const getGapM = (route: RouteRecord) => (position ? computeDistanceM(position, route.start) : 0);
-  const nearestRoutes = [...routes]
-    .sort((a, b) => getGapM(a) - getGapM(b))
-    .slice(0, MAX_LISTED_ROUTE_COUNT);
+  const nearestRoutes = useMemo(() => listNearestRoutes(routes, position), [routes, position]);
 
   function openScreen(path: string) {
     onClose();
@@ -74,4 +71,9 @@ function RoutePickerSheet({ initialPosition, onClose }: RoutePickerSheetProps) {
       )}
     </ModalSheet>
   );
+}
+
+function listNearestRoutes(routes: readonly RouteRecord[], position: Coordinate | null) {
+  const getGapM = (route: RouteRecord) => (position ? computeDistanceM(position, route.start) : 0);
+  return [...routes].sort((a, b) => getGapM(a) - getGapM(b)).slice(0, MAX_LISTED_ROUTE_COUNT);
 }

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorToast } from '@/components/ui/useErrorToast';
+import { useAction } from '@/components/ui/useAction';
 import { useToast } from '@/components/ui/useToast';
 import { useServices, useUserServices } from '@/lib/services/context';
 
@@ -29,5 +28,5 @@ export function useResumeOuting(onResumed?: () => void): () => void {
     onResumed?.();
   }
 
-  return useMutation({ mutationFn: resumeOuting, onError: useErrorToast() }).mutate;
+  return useAction(resumeOuting).run;
 }

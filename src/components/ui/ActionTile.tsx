@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,32 +12,19 @@ interface ActionTileProps {
   label: string;
   icon: IconName;
   onPress: () => void;
-  isLoading?: boolean;
   isDisabled?: boolean;
 }
 
-export function ActionTile({
-  label,
-  icon,
-  onPress,
-  isLoading = false,
-  isDisabled = false,
-}: ActionTileProps) {
+export function ActionTile({ label, icon, onPress, isDisabled = false }: ActionTileProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
 
   return (
     <Touchable
       onPress={() => onPress()}
-      disabled={isDisabled || isLoading}
-      aria-busy={isLoading}
+      disabled={isDisabled}
       style={[styles.tile, isDisabled && styles.disabled]}
     >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors.text} />
-      ) : (
-        <Icon name={icon} size={20} />
-      )}
+      <Icon name={icon} size={20} />
       <Text variant="labelSmall" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>

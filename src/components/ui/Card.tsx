@@ -5,7 +5,7 @@ import { radii, spacing } from '@/lib/theme/tokens';
 
 import { Touchable } from './Touchable';
 
-interface CardProps extends Pick<ViewProps, 'style' | 'children' | 'aria-label' | 'testID'> {
+interface CardProps extends Pick<ViewProps, 'style' | 'children'> {
   onPress?: () => void;
 }
 

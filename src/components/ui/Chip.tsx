@@ -54,13 +54,8 @@ export function Chip({
   );
 }
 
-interface ChipRowProps {
-  /** The parent's horizontal padding, which the row scrolls under. */
-  gutter?: number;
-  children: ReactNode;
-}
-
-export function ChipRow({ gutter = spacing.gutter, children }: ChipRowProps) {
+/** Scrolls under its parent's gutter. */
+export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
 
   return (
@@ -68,8 +63,8 @@ export function ChipRow({ gutter = spacing.gutter, children }: ChipRowProps) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.row, { marginHorizontal: -gutter }]}
-      contentContainerStyle={[styles.rowContent, { paddingHorizontal: gutter }]}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
     >
       {children}
     </ScrollView>
@@ -92,6 +87,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stretched: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  row: { flexGrow: 0, flexShrink: 0, marginVertical: -TOUCH_PADDING },
-  rowContent: { gap: spacing.sm },
+  row: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.gutter,
+    marginVertical: -TOUCH_PADDING,
+  },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));

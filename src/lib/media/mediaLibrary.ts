@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { ApiClient } from '@/lib/api/client';
 import type { Schema } from '@/lib/api/schema';
 import { reportError } from '@/lib/errors/reportError';
@@ -7,11 +9,10 @@ import type { Platform } from '@/platform/platform';
 
 const RECORD_KEY_PREFIX = 'media/';
 const LOCAL_KEY_PREFIX = 'local-';
-const DAY_MS = 86_400_000;
 /** Below the 30 days after which the server purges an upload that no route names. */
-const UPLOAD_REUSE_PERIOD_MS = 7 * DAY_MS;
+const UPLOAD_REUSE_PERIOD_MS = 7 * millisecondsInDay;
 /** An unsaved activity can hold a key that no route names yet. */
-const UNATTACHED_RETENTION_MS = 90 * DAY_MS;
+const UNATTACHED_RETENTION_MS = 90 * millisecondsInDay;
 
 const FILE_FORMATS = {
   photo: { extension: 'jpg', mimeType: 'image/jpeg' },

@@ -40,7 +40,7 @@ export const recording: typeof french = {
   },
   ready: {
     overline: 'Ready to go',
-    freeTitle: 'Free activity',
+    freeTitle: 'Without a route',
     freeDescription: 'Lacet records your track, even with no network.',
     distanceToStart: 'starts {{distance}} away',
     atStart: 'starts here',
@@ -88,7 +88,7 @@ export const recording: typeof french = {
     recenter: 'Centre on my position',
     open: 'Back to the activity',
     inProgressTitle: 'An activity is in progress',
-    inProgressBody: 'Finish and save it before you start another one.',
+    inProgressBody: 'Finish and save it before starting another.',
     pausedTitle: 'Activity paused',
     pausedBody: 'Time and distance are not counted.',
     arrivedTitle: 'You have arrived!',

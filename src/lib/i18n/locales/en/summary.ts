@@ -4,7 +4,7 @@ export const summary: typeof french = {
   finished: 'Activity finished',
   edit: 'Edit the name and description',
   editTitle: 'Your activity',
-  activeDuration: 'Time, less pauses',
+  activeDuration: 'Time, excl. pauses',
   save: 'Save activity',
   saved: 'Activity saved',
   discarded: 'Activity deleted',
