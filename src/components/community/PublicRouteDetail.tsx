@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useExportGpx } from '@/components/gpx/useExportGpx';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { RouteDescription } from '@/components/routeDetail/RouteDescription';
 import { RouteDetailLayout } from '@/components/routeDetail/RouteDetailLayout';
 import { ActionTile, ActionTileRow } from '@/components/ui/ActionTile';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import type { PublicRoute, PublicRouteParams } from '@/lib/community/usePublicRoute';
 import { useRoute } from '@/lib/routes/useRoute';
 
@@ -55,11 +55,7 @@ export function PublicRouteDetail({ route, params, caption }: PublicRouteDetailP
       footer={footer}
     >
       <PhotoGallery photos={route.photoPaths} />
-      {route.description !== '' && (
-        <Text selectable color="textSecondary">
-          {route.description}
-        </Text>
-      )}
+      <RouteDescription description={route.description} />
       <ActionTileRow>
         <ActionTile label={t('detail.follow')} icon="navigate-outline" onPress={followCopy} />
         <ActionTile

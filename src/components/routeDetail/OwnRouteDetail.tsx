@@ -6,7 +6,6 @@ import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { SplitsTable } from '@/components/summary/SplitsTable';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import type { RecordedPoint } from '@/lib/recording/sampling';
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 import type { TrackPoint } from '@/lib/routes/types';
@@ -15,6 +14,7 @@ import { useUserServices } from '@/lib/services/context';
 import { MissingElevationBanner } from './MissingElevationBanner';
 import { RouteActions } from './RouteActions';
 import { RouteBadges } from './RouteBadges';
+import { RouteDescription } from './RouteDescription';
 import { RouteDetailLayout } from './RouteDetailLayout';
 import { RouteMenu } from './RouteMenu';
 
@@ -37,6 +37,7 @@ export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: 
           <SyncNotice route={route} />
         </>
       }
+      profileFallback={route.climbM === null ? <MissingElevationBanner routeId={route.id} /> : null}
       footer={
         <Button
           label={t(route.kind === 'recorded' ? 'detail.followAgain' : 'detail.follow')}
@@ -45,13 +46,8 @@ export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: 
         />
       }
     >
-      {route.climbM === null && <MissingElevationBanner routeId={route.id} />}
       <RouteActions route={route} points={points} />
-      {route.description !== '' && (
-        <Text selectable color="textSecondary">
-          {route.description}
-        </Text>
-      )}
+      <RouteDescription description={route.description} />
       <PhotoGallery
         photos={route.photoKeys}
         onRemove={(photoKey) => routes.removePhoto(route.id, photoKey)}

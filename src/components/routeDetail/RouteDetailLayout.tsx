@@ -12,7 +12,6 @@ import { RouteLine } from '@/components/map/RouteLine';
 import { ScrubMarker } from '@/components/map/ScrubMarker';
 import { BackButton } from '@/components/ui/BackButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { isLoop } from '@/lib/geo/loop';
 import type { Bbox, Coordinate, RouteSummary, TrackPoint } from '@/lib/routes/types';
 
 import { RouteHeading } from './RouteHeading';
@@ -28,6 +27,8 @@ interface RouteDetailLayoutProps {
   menuButton?: ReactNode;
   /** Under the name: badges, or the author. */
   byline: ReactNode;
+  /** Replaces the elevation profile. */
+  profileFallback?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -38,6 +39,7 @@ export function RouteDetailLayout({
   terrainHref,
   menuButton,
   byline,
+  profileFallback,
   footer,
   children,
 }: RouteDetailLayoutProps) {
@@ -56,7 +58,7 @@ export function RouteDetailLayout({
   const header = (
     <>
       <View style={styles.heading}>
-        <RouteHeading route={route} isLoop={isLoop(points)} />
+        <RouteHeading route={route} points={points} />
         {byline}
       </View>
       <RouteStats route={route} />
@@ -78,7 +80,7 @@ export function RouteDetailLayout({
       }
       sheet={
         <MapSheet snapPoints={SNAP_POINTS} initialIndex={1} header={header} footer={footer}>
-          <ElevationProfile points={points} onScrub={setScrubbedCoordinate} />
+          {profileFallback ?? <ElevationProfile points={points} onScrub={setScrubbedCoordinate} />}
           {children}
         </MapSheet>
       }

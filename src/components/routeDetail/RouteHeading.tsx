@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,18 +7,20 @@ import { SportIcon } from '@/components/ui/SportIcon';
 import { Text } from '@/components/ui/Text';
 import { joinLabels } from '@/lib/format/joinLabels';
 import { getEffortLevel } from '@/lib/routes/effort';
-import type { RouteSummary } from '@/lib/routes/types';
+import { getTrackShape } from '@/lib/routes/trackShape';
+import type { RouteSummary, TrackPoint } from '@/lib/routes/types';
 
 const MAX_LARGE_TITLE_LENGTH = 28;
 
 interface RouteHeadingProps {
   route: RouteSummary;
-  isLoop: boolean;
+  points: readonly TrackPoint[];
 }
 
-export function RouteHeading({ route, isLoop }: RouteHeadingProps) {
+export function RouteHeading({ route, points }: RouteHeadingProps) {
   const { t } = useTranslation(['common', 'routes']);
   const effortLevel = getEffortLevel(route);
+  const shape = useMemo(() => getTrackShape(points), [points]);
 
   return (
     <View>
@@ -26,7 +29,7 @@ export function RouteHeading({ route, isLoop }: RouteHeadingProps) {
         <Overline style={styles.overline}>
           {joinLabels([
             t(`sports.${route.sport}`),
-            isLoop && t('routes:loop'),
+            shape && t(`routes:shapes.${shape}`),
             effortLevel && t(`effort.${effortLevel}`),
           ])}
         </Overline>

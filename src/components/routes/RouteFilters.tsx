@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { SportChips } from '@/components/routeForm/SportChips';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SPORT_ICONS } from '@/components/ui/SportIcon';
 import type { RouteFilter } from '@/lib/routes/filterRoutes';
-import { SPORTS, type Sport } from '@/lib/routes/types';
+import type { Sport } from '@/lib/routes/types';
+import { spacing } from '@/lib/theme/tokens';
 
 const KIND_FILTERS = ['all', 'planned', 'recorded'] as const;
 
@@ -31,18 +32,12 @@ export function RouteFilters({ filter, onChange }: RouteFiltersProps) {
         value={filter.kind}
         onChange={(kind) => onChange({ ...filter, kind })}
       />
-      <ChipRow>
-        {SPORTS.map((sport) => (
-          <Chip
-            key={sport}
-            role="checkbox"
-            label={t(`common:sportsShort.${sport}`)}
-            icon={SPORT_ICONS[sport]}
-            isSelected={filter.sports.includes(sport)}
-            onPress={() => toggleSport(sport)}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.chips}>
+        <SportChips role="checkbox" selectedSports={filter.sports} onPress={toggleSport} />
+      </View>
     </>
   );
 }
+
+// Offsets the invisible padding of the chips' touch targets.
+const styles = StyleSheet.create({ chips: { marginVertical: -spacing.xs } });

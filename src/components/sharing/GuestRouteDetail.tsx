@@ -8,6 +8,7 @@ import { ElevationProfile } from '@/components/elevation/ElevationProfile';
 import { useExportGpx } from '@/components/gpx/useExportGpx';
 import { Photo } from '@/components/photos/Photo';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { RouteDescription } from '@/components/routeDetail/RouteDescription';
 import { RouteHeading } from '@/components/routeDetail/RouteHeading';
 import { RouteStats } from '@/components/routeDetail/RouteStats';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +17,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/components/ui/useGoBack';
 import type { PublicRoute } from '@/lib/community/usePublicRoute';
-import { isLoop } from '@/lib/geo/loop';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/tokens';
 
@@ -48,7 +48,7 @@ export function GuestRouteDetail({
   return (
     <Screen header={<BrandHeader />} footer={footer}>
       <View style={styles.heading}>
-        <RouteHeading route={route} isLoop={isLoop(route.points)} />
+        <RouteHeading route={route} points={route.points} />
         <AuthorLine route={route} caption={t('sharedByLink')} />
       </View>
       <RouteStats route={route} />
@@ -61,11 +61,7 @@ export function GuestRouteDetail({
       </View>
       <ElevationProfile points={route.points} />
       <PhotoGallery photos={route.photoPaths} />
-      {route.description !== '' && (
-        <Text selectable color="textSecondary">
-          {route.description}
-        </Text>
-      )}
+      <RouteDescription description={route.description} />
       <Button
         variant="secondary"
         label={t('guest.export')}

@@ -29,7 +29,6 @@ export interface TrackSummary extends TrackStats {
   start: Coordinate;
   /** Time of the first point, for a track with timestamps. */
   startedAt: string | null;
-  isLoop: boolean;
   previewPolyline: string;
 }
 

@@ -1,4 +1,3 @@
-import { isLoop } from '@/lib/geo/loop';
 import { encodePolyline } from '@/lib/geo/polyline';
 import { simplifyTrack } from '@/lib/geo/simplifyTrack';
 import { computeTrackStats, type TrackStats } from '@/lib/geo/trackStats';
@@ -27,7 +26,6 @@ export function summarizeTrack(points: readonly TrackPoint[], stats?: TrackStats
     bbox,
     start: { lat: firstPoint.lat, lon: firstPoint.lon },
     startedAt: firstPoint.t ?? null,
-    isLoop: isLoop(points),
     previewPolyline: encodePolyline(
       simplifyTrack(dropClosePoints(points, bbox), PREVIEW_POINT_COUNT),
     ),

@@ -5,6 +5,8 @@ import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { buildNewRoute } from '@test/routeBuilders';
 
+jest.useFakeTimers();
+
 async function renderLibrary() {
   const context = await createTestContext();
   await context.routes.createRoute(buildNewRoute({ name: 'Crêt du Loup', sport: 'hike' }));

@@ -16,7 +16,7 @@ export const routes: typeof french = {
     reset: 'Show all',
   },
   recordedOn: 'Activity on {{date}}',
-  loop: 'Loop',
+  shapes: { loop: 'Loop', outAndBack: 'Out and back' },
   detail: {
     follow: 'Follow this route',
     followAgain: 'Follow this activity',
@@ -42,5 +42,6 @@ export const routes: typeof french = {
   unavailable: {
     title: 'Route not available',
     message: 'It was deleted, perhaps from another device.',
+    deletedOrUnshared: 'It was deleted, or is no longer shared.',
   },
 };

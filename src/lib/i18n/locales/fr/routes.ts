@@ -24,7 +24,7 @@ export const routes = {
     reset: 'Tout afficher',
   },
   recordedOn: 'Sortie du {{date}}',
-  loop: 'Boucle',
+  shapes: { loop: 'Boucle', outAndBack: 'Aller-retour' },
   detail: {
     follow: 'Suivre cet itinéraire',
     followAgain: 'Refaire cette sortie',
@@ -50,5 +50,6 @@ export const routes = {
   unavailable: {
     title: 'Parcours indisponible',
     message: 'Il a été supprimé, peut-être depuis un autre appareil.',
+    deletedOrUnshared: 'Il a été supprimé, ou n’est plus partagé.',
   },
 };
