@@ -77,7 +77,7 @@ export function CommunitySheet({ browser }: { browser: CommunityBrowser }) {
         ) : (
           <SearchResultList
             routes={listedRoutes}
-            nextPage={search.status === 'found' ? search.nextPage : { status: 'none' }}
+            nextPage={browser.nextPage}
             onSelect={browser.selectRoute}
           />
         )}

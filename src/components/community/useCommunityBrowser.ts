@@ -7,7 +7,7 @@ import { applySelection, type RouteSelection } from '@/lib/community/routeSelect
 import { EMPTY_SEARCH_FILTERS, type SearchFilters } from '@/lib/community/searchFilters';
 import type { SearchPlace } from '@/lib/community/searchPlace';
 import { isSingleTrailhead, type StartCluster } from '@/lib/community/startClusters';
-import { useCommunitySearch } from '@/lib/community/useCommunitySearch';
+import { useCommunitySearch, type NextPage } from '@/lib/community/useCommunitySearch';
 import { useSearchPlace } from '@/lib/community/useSearchPlace';
 import { reportError } from '@/lib/errors/reportError';
 import { computeBbox } from '@/lib/geo/bbox';
@@ -34,6 +34,9 @@ export function useCommunityBrowser(mapRef: RefObject<TopoMapHandle | null>) {
   const search = useCommunitySearch(place.center, filters, searchIndex);
   const routes = search.status === 'found' ? search.routes : NO_ROUTES;
   const listedRoutes = useMemo(() => applySelection(routes, selection), [routes, selection]);
+  const isTrailheadSelected = listedRoutes.length < routes.length;
+  const nextPage: NextPage =
+    search.status === 'found' && !isTrailheadSelected ? search.nextPage : { status: 'none' };
 
   const selectRoute = useCallback((route: CommunityRoute) => {
     setSelection((current) => ({
@@ -82,7 +85,8 @@ export function useCommunityBrowser(mapRef: RefObject<TopoMapHandle | null>) {
     selection,
     fitBbox: getFitBbox(),
     hasMapMoved: cameraMode === 'moved',
-    isTrailheadSelected: listedRoutes.length < routes.length,
+    isTrailheadSelected,
+    nextPage,
     /** What the list and the map show, the selected route first. */
     listedRoutes,
     changePlace,

@@ -13,6 +13,8 @@ import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/trackBu
 const DISTANT_EAST_M = 60_000;
 const DISTANT_CENTER = buildCoordinate({ eastM: DISTANT_EAST_M });
 
+jest.useFakeTimers();
+
 let context: TestContext;
 
 beforeEach(async () => {
@@ -225,6 +227,18 @@ describe('filters', () => {
 
     await expectListedNames(['Lac', 'Col']);
   });
+});
+
+it('shows no next page under the routes of a trailhead', async () => {
+  addRoute('Lac');
+  addRoute('Col', 10);
+  for (let index = 1; index <= 50; index++) addRoute(`Route ${index}`, 2000);
+  await openCommunity();
+
+  await pressControl('Départs de 2 parcours');
+
+  await expectListedNames(['Lac', 'Col']);
+  expect(screen.queryByLabelText(/^Chargement/)).not.toBeOnTheScreen();
 });
 
 describe('pagination', () => {

@@ -5,8 +5,11 @@ import { createFakePlatform } from '@test/createFakePlatform';
 import { createTestContext } from '@test/createTestContext';
 import { FAKE_EMAIL_CODE } from '@test/fakeApi/authEndpoints';
 import { pressControl } from '@test/pressControl';
+import { receiveUrl } from '@test/receiveUrl';
 import { renderApp, renderSignedOutApp } from '@test/renderApp';
 import { buildCoordinate } from '@test/trackBuilders';
+
+jest.useFakeTimers();
 
 const COPY_LABEL = 'Copier dans mes parcours';
 
@@ -46,6 +49,17 @@ describe('a community route', () => {
     expect(routes.store.getState().routes).toMatchObject([
       { visibility: 'private', sourceRouteId: route.id, photoKeys: [], fileKey: null },
     ]);
+  });
+
+  it('is copied once on a double tap', async () => {
+    const { routes } = await openCommunityRoute();
+    const button = await findButton(COPY_LABEL);
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await findButton('Ouvrir ma copie');
+    expect(routes.store.getState().routes).toHaveLength(1);
   });
 
   it.each([
@@ -114,6 +128,31 @@ describe('a link, signed in', () => {
     await renderApp({ context, url: `/s/${shareToken}` });
 
     expect(await findButton('Partager')).toBeOnTheScreen();
+  });
+});
+
+describe('a link received while the app is open', () => {
+  async function receiveLinkOnProfile(urlPrefix = 'lacet://') {
+    await openSignedIn('/profile');
+    await receiveUrl(`${urlPrefix}s/${route.shareToken}`);
+  }
+
+  it.each(['lacet://', 'https://api.lacet.test/'])('opens from %s', async (urlPrefix) => {
+    await receiveLinkOnProfile(urlPrefix);
+
+    expect(await findRouteName()).toBeOnTheScreen();
+  });
+
+  it('goes back through each screen to the one that it covered', async () => {
+    await receiveLinkOnProfile();
+    await pressControl('Télécharger');
+    await screen.findByText('Télécharger autour du parcours');
+
+    await pressControl('Retour');
+    await findButton('Ouvrir ma copie');
+    await pressControl('Retour');
+
+    expect(await screen.findByRole('heading', { name: 'Profil' })).toBeOnTheScreen();
   });
 });
 

@@ -5,7 +5,10 @@ import { createFakePlatform } from '@test/createFakePlatform';
 import { createTestContext } from '@test/createTestContext';
 import { buildGpx, buildGpxTrack, buildTimedGpxPoints } from '@test/gpxBuilders';
 import { pressControl } from '@test/pressControl';
+import { receiveUrl } from '@test/receiveUrl';
 import { renderApp, renderSignedOutApp } from '@test/renderApp';
+
+jest.useFakeTimers();
 
 const PLAIN_FILE = buildGpx(buildGpxTrack());
 const TIMED_FILE = buildGpx(
@@ -89,6 +92,17 @@ describe('import screen', () => {
       await waitFor(() => expect(platform.files.externalBytesByUri.size).toBe(0));
     },
   );
+
+  it('saves a second file that arrives during the preview of the first', async () => {
+    const { platform, routes } = await openFile(PLAIN_FILE);
+    const secondFile = buildGpx(buildGpxTrack({ name: 'Lac Noir' }));
+    await receiveUrl(platform.files.addExternalFile('second.gpx', secondFile));
+    await screen.findByDisplayValue('Lac Noir');
+
+    await saveImport();
+
+    expect(routes.store.getState().routes).toMatchObject([{ name: 'Lac Noir' }]);
+  });
 
   it('reports a link with a malformed uri as an unreadable file', async () => {
     await renderApp({ url: '/import?uri=~' });
