@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 
+jest.useFakeTimers();
+
 const url = '/profile/delete-account';
 const DELETE_LABEL = 'Supprimer mon compte et mes données';
 

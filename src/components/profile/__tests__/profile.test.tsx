@@ -7,6 +7,8 @@ import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { buildNewRoute } from '@test/routeBuilders';
 
+jest.useFakeTimers();
+
 const url = '/profile';
 
 async function submitDisplayName(displayName: string) {

@@ -6,6 +6,8 @@ import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { buildStraightTrack } from '@test/trackBuilders';
 
+jest.useFakeTimers();
+
 async function openRoute(overrides: Partial<Schema<'RouteWrite'>> = {}) {
   const context = await createTestContext();
   const { id } = context.fakeApi.server.addRoute(context.userId, {

@@ -5,6 +5,8 @@ import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { buildNewRoute } from '@test/routeBuilders';
 
+jest.useFakeTimers();
+
 async function createSyncedRoute() {
   const context = await createTestContext();
   const route = await context.routes.createRoute(buildNewRoute({ name: 'Lac Noir' }));
