@@ -1,11 +1,11 @@
 import { buildCoordinate, buildStraightTrack } from '@test/trackBuilders';
 
 import { createAccount, createEmailAddress } from './support/accounts';
-import { expandSheet } from './support/community';
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';
 import { showOnMap } from './support/map';
 import { createRoute } from './support/routes';
+import { expandSheet } from './support/sheet';
 import { signInByEmail } from './support/signIn';
 import { getRouteCard } from './support/sync';
 

@@ -4,6 +4,7 @@ import { openApp, setAirplaneMode } from './support/device';
 import { expect, test } from './support/fixtures';
 import { DEMO_PHOTO_NAMES, pickDemoPhotos } from './support/photos';
 import { createRoute, uploadDemoPhoto } from './support/routes';
+import { expandSheet } from './support/sheet';
 
 async function expectPhotoLoaded(page: Page, name: string) {
   const image = page.getByRole('button', { name }).locator('img');
@@ -19,7 +20,7 @@ test('photos added offline show at once, then reach a second device', async ({
   await openApp(page, account, `/routes/${route.id}`);
   await expect(page.getByRole('heading', { name: route.name })).toBeVisible();
   await setAirplaneMode(page, true);
-  await page.getByLabel('Agrandir ou réduire le panneau').click();
+  await expandSheet(page);
 
   await pickDemoPhotos(page, 2);
   await expectPhotoLoaded(page, 'Photo 2 sur 2');
@@ -36,7 +37,7 @@ test.describe('the viewer', () => {
     );
     const route = await createRoute(account, { photoKeys });
     await openApp(page, account, `/routes/${route.id}`);
-    await page.getByLabel('Agrandir ou réduire le panneau').click();
+    await expandSheet(page);
     await page.getByRole('button', { name: 'Photo 1 sur 2' }).click();
     await expect(page.getByRole('dialog').locator('img').first()).toBeVisible();
   });

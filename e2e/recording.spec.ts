@@ -1,6 +1,7 @@
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';
 import { finishOuting, getButton, startFirstOuting } from './support/recording';
+import { getSheetHandle } from './support/sheet';
 
 test.beforeEach(async ({ page, account }) => {
   await page.clock.install();
@@ -27,4 +28,12 @@ test('an unsaved summary comes back after a restart', async ({ page }) => {
   await page.goto('/');
 
   await expect(getButton(page, 'Enregistrer la sortie')).toBeVisible();
+});
+
+test('a tap on the handle reveals the splits of the summary', async ({ page }) => {
+  await finishOuting(page);
+
+  await getSheetHandle(page).click();
+
+  await expect(page.getByRole('group', { name: /^Jusqu’à/ }).last()).toBeInViewport({ ratio: 1 });
 });

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
-import { expandSheet, searchAroundPlace } from '../support/community';
+import { searchAroundPlace } from '../support/community';
 import { openApp, setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { showOnMap, waitForMapIdle } from '../support/map';
 import { createRoute, LONG_ROUTE_NAME, readDemoTrack, uploadDemoPhoto } from '../support/routes';
+import { expandSheet } from '../support/sheet';
 import { getRouteCard } from '../support/sync';
 
 const SEARCH_URL = /\/community\?/;

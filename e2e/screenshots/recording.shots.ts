@@ -6,6 +6,7 @@ import { waitForMapIdle } from '../support/map';
 import { downloadAroundRoute } from '../support/offlineMaps';
 import { finishOuting, getButton, startFirstOuting, updateGpsSettings } from '../support/recording';
 import { createRoute, LONG_ROUTE_NAME, readDemoTrack } from '../support/routes';
+import { expandSheet } from '../support/sheet';
 
 /** Ends standing still, so that the map can settle. */
 async function simulateWalk(page: Page, duration: string) {
@@ -47,6 +48,7 @@ test('following', async ({ page, account, saveScreenshot }) => {
   await waitForMapIdle(page);
   await saveScreenshot('summary');
 
+  await expandSheet(page);
   await page
     .getByRole('group', { name: /^Jusqu’à 11,\d/ })
     .last()

@@ -6,6 +6,7 @@ import { expect, test } from '../support/fixtures';
 import { waitForMapIdle } from '../support/map';
 import { DEMO_PHOTO_NAMES, pickDemoPhotos } from '../support/photos';
 import { createRoute, LONG_ROUTE_NAME, readDemoTrack } from '../support/routes';
+import { expandSheet } from '../support/sheet';
 import { getRouteCard, renameRoute } from '../support/sync';
 
 test('sync states', async ({ page, account, saveScreenshot }) => {
@@ -69,7 +70,7 @@ test('photos', async ({ page, account, saveScreenshot }) => {
   await openApp(page, account);
   await getRouteCard(page, route.name).click();
   await expect(page.getByRole('heading', { name: route.name })).toBeVisible();
-  await page.getByLabel('Agrandir ou réduire le panneau').click();
+  await expandSheet(page);
 
   await pickDemoPhotos(page, DEMO_PHOTO_NAMES.length);
   await page.getByRole('button', { name: '4/10' }).scrollIntoViewIfNeeded();

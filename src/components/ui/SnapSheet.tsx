@@ -3,9 +3,10 @@ import BottomSheet, {
   useBottomSheet,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +20,7 @@ import { useLayoutHeight } from './useLayoutHeight';
 
 /** The row of round map controls, which stays visible above a fully expanded sheet. */
 const TOP_CONTROLS_HEIGHT = sizes.touchTarget + 2 * spacing.md;
+const DRAG_THRESHOLD = 8;
 
 export interface SnapSheetProps {
   /** Up to three, lowest first. */
@@ -75,6 +77,8 @@ export function SnapSheet({
     reportHeight(visibleHeight);
   }, [visibleHeight]);
 
+  const snapCount = snapPoints.length;
+  const renderHandle = useCallback(() => <AdjustableHandle snapCount={snapCount} />, [snapCount]);
   const headerView = (
     <View onLayout={handleHeaderLayout} style={Boolean(header) && styles.block}>
       {header}
@@ -92,9 +96,9 @@ export function SnapSheet({
         enableDynamicSizing={false}
         animateOnMount={false}
         // Leaves horizontal drags to the elevation profile and the chip rows.
-        activeOffsetY={[-8, 8]}
+        activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
         failOffsetX={[-12, 12]}
-        handleComponent={AdjustableHandle}
+        handleComponent={renderHandle}
         backgroundComponent={SheetBackground}
         backgroundStyle={[styles.background, { backgroundColor }]}
         // By default the library merges the whole content into one element, labelled in English.
@@ -146,22 +150,29 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={style} />;
 }
 
-function AdjustableHandle() {
+/** A tap moves to the next snap point, for those who cannot drag. */
+function AdjustableHandle({ snapCount }: { snapCount: number }) {
   const { t } = useTranslation();
-  const { expand, collapse } = useBottomSheet();
+  const { animatedIndex, collapse, expand, snapToIndex } = useBottomSheet();
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(() => snapToIndex((Math.round(animatedIndex.get()) + 1) % snapCount));
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={t('sheetHandle')}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'increment' ? expand() : collapse()
-      }
-    >
-      <SheetHandle />
-    </View>
+    <GestureDetector gesture={tapGesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('sheetHandle')}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'increment' ? expand() : collapse()
+        }
+      >
+        <SheetHandle />
+      </View>
+    </GestureDetector>
   );
 }
 
