@@ -16,7 +16,7 @@ export interface FakeResponse {
   body?: unknown;
 }
 
-/** Keys look like `PUT /routes/:id`; `pathParameter` is the value of the one placeholder. */
+/** Keys look like `PUT /routes/:id`; `pathParameter` is the value of the first placeholder. */
 export type Endpoints = Record<
   string,
   (request: FakeRequest, pathParameter: string) => FakeResponse
@@ -65,7 +65,7 @@ export function buildErrorResponse(code: ErrorCode, extraFields: object = {}): F
 
 /** Returns the path parameter (empty when `endpoint` has none), or null when it does not match. */
 export function matchEndpoint(endpoint: string, { method, path }: FakeRequest): string | null {
-  const match = new RegExp(`^${endpoint.replace(/:\w+/, '([^/]+)')}$`).exec(`${method} ${path}`);
+  const match = new RegExp(`^${endpoint.replace(/:\w+/g, '([^/]+)')}$`).exec(`${method} ${path}`);
   return match && (match[1] ?? '');
 }
 

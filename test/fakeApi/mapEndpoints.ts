@@ -26,6 +26,8 @@ export function createMapEndpoints(database: FakeDatabase): Endpoints {
   return {
     'GET /tiles/style.json': () => ({ status: 200, body: buildTileStyle() }),
 
+    'HEAD /tiles/:z/:x/:y': () => ({ status: 200 }),
+
     // Trails form a grid, so a leg turns once, at a right angle.
     'POST /snap': ({ token, body }) => {
       database.requireAccount(token);

@@ -30,6 +30,7 @@ export function TopoMap({
 }: TopoMapProps) {
   const { basemap } = useUserServices();
   const tileUrlTemplate = useStore(basemap.store, (state) => state.tileSource?.urlTemplate);
+  const recoveryCount = useStore(basemap.store, (state) => state.recoveryCount);
   const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
   const frame = useMemo(() => ({ width, height, ...frameInsets }), [width, height, frameInsets]);
   const controller = useMapCamera({ ref, fitBbox, initialCamera }, frame);
@@ -43,7 +44,11 @@ export function TopoMap({
     <CameraContext value={controller}>
       <View style={styles.container} onLayout={(event) => handleLayout(event.nativeEvent.layout)}>
         <TouchTargetLayer>
-          <MapCanvas key={tileUrlTemplate} tileUrlTemplate={tileUrlTemplate} {...canvasProps} />
+          <MapCanvas
+            key={`${tileUrlTemplate}:${recoveryCount}`}
+            tileUrlTemplate={tileUrlTemplate}
+            {...canvasProps}
+          />
         </TouchTargetLayer>
         {overlay}
       </View>

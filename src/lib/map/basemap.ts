@@ -6,15 +6,18 @@ import type { UserContext, UserService } from '@/lib/services/types';
 import { computeBackoffDelayMs } from '@/lib/sync/backoff';
 import type { TileAuthorization } from '@/platform/map';
 
-import { fetchTileSource, TILES_PATH, type TileSource } from './tileSourceApi';
+import type { Tile } from './tiles';
+import { fetchTileSource, probeTile, TILES_PATH, type TileSource } from './tileSourceApi';
 
 const RECORD_KEY = 'tile-source';
 
 interface BasemapState {
   /** Null until the server's style has been fetched once; kept across launches after that. */
   tileSource: TileSource | null;
-  /** Consecutive failed refreshes. */
+  /** Consecutive failed requests for the style or a probed tile. */
   failureCount: number;
+  /** Incremented at the end of each tile outage, when open maps must reload their tiles. */
+  recoveryCount: number;
   authorization: TileAuthorization | null;
 }
 
@@ -22,6 +25,8 @@ interface Basemap extends UserService {
   store: StoreApi<BasemapState>;
   /** Never rejects: a failure increments `failureCount`. */
   refreshTileSource(): Promise<void>;
+  /** Never rejects. A `tile` that fails is probed again by each refresh, until it is served. */
+  checkTile(tile: Tile): Promise<void>;
 }
 
 type BasemapDependencies = Pick<
@@ -34,10 +39,12 @@ export function createBasemap(dependencies: BasemapDependencies): Basemap {
   const store = createStore<BasemapState>(() => ({
     tileSource: null,
     failureCount: 0,
+    recoveryCount: 0,
     authorization: null,
   }));
   let unsubscribeFromSession: (() => void) | undefined;
   let isClosed = false;
+  let failedTile: Tile | null = null;
 
   function setToken(token: string | null): void {
     const urlPrefix = config.apiUrl + TILES_PATH;
@@ -46,15 +53,33 @@ export function createBasemap(dependencies: BasemapDependencies): Basemap {
     store.setState({ authorization });
   }
 
+  function countFailure(error: unknown): void {
+    store.setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
+    if (!(error instanceof ApiError)) reportError(error);
+  }
+
+  async function checkTile(tile: Tile): Promise<void> {
+    try {
+      await probeTile(api, tile);
+      // One tile that always fails must not keep the outage open once the map has left it.
+      failedTile &&= tile;
+    } catch (error) {
+      failedTile = tile;
+      countFailure(error);
+    }
+  }
+
   async function refreshTileSource(): Promise<void> {
     try {
+      if (failedTile) await probeTile(api, failedTile);
       const tileSource = await fetchTileSource(api);
       if (isClosed) return;
-      store.setState({ tileSource, failureCount: 0 });
+      const recoveryCount = store.getState().recoveryCount + (failedTile ? 1 : 0);
+      failedTile = null;
+      store.setState({ tileSource, failureCount: 0, recoveryCount });
       await storage.records.write(RECORD_KEY, tileSource).catch(reportError);
     } catch (error) {
-      store.setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
-      if (!(error instanceof ApiError)) reportError(error);
+      countFailure(error);
     }
   }
 
@@ -84,6 +109,7 @@ export function createBasemap(dependencies: BasemapDependencies): Basemap {
   return {
     store,
     refreshTileSource,
+    checkTile,
     start: startRefreshing,
 
     async load() {

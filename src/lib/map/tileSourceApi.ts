@@ -2,6 +2,8 @@ import type { ApiClient } from '@/lib/api/client';
 import type { Schema } from '@/lib/api/schema';
 import type { MapCamera } from '@/platform/map';
 
+import type { Tile } from './tiles';
+
 export const TILES_PATH = '/tiles/';
 export const STYLE_PATH = `${TILES_PATH}style.json`;
 
@@ -33,4 +35,9 @@ export function parseTileSource({
 export async function fetchTileSource(api: ApiClient): Promise<TileSource> {
   const response = await api.http.get<Schema<'MapStyle'>>(STYLE_PATH);
   return parseTileSource(response.data);
+}
+
+/** Rejects on a network error or a 5xx. A 401 is ignored: without a body, its code is unknown. */
+export async function probeTile(api: ApiClient, { z, x, y }: Tile): Promise<void> {
+  await api.http.head(`${TILES_PATH}${z}/${x}/${y}`, { validateStatus: (status) => status < 500 });
 }

@@ -1,6 +1,7 @@
 import type { Bbox } from '@/lib/routes/types';
+import type { MapCamera } from '@/platform/map';
 
-import { projectBboxToWorld, type Rect } from './mercator';
+import { projectBboxToWorld, projectToWorld, type Rect } from './mercator';
 
 export const TILE_SIZE_PT = 256;
 export const MAX_TILE_ZOOM = 16;
@@ -39,6 +40,13 @@ export function getTileRanges(bbox: Bbox, minZoom: number, maxZoom: number): Til
   return Array.from({ length: maxZoom - minZoom + 1 }, (_, index) =>
     getTileRange(worldRect, minZoom + index),
   );
+}
+
+/** The tile under the camera's centre. Map zoom N draws tile level N + 1. */
+export function getCenterTile({ center, zoom }: MapCamera): Tile {
+  const z = Math.min(Math.round(zoom) + 1, MAX_TILE_ZOOM);
+  const { minX, minY } = getTileRange({ ...projectToWorld(center), width: 0, height: 0 }, z);
+  return { z, x: minX, y: minY };
 }
 
 export function countTiles({ minX, minY, maxX, maxY }: TileRange): number {

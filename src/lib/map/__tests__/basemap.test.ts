@@ -61,3 +61,16 @@ it('fetches the tile source when the network returns', async () => {
 
   await waitFor(() => expect(basemap.store.getState().tileSource).not.toBeNull());
 });
+
+it('ends a tile outage once the map has left the only tile that fails', async () => {
+  const { basemap, fakeApi } = await createTestContext();
+  fakeApi.server.endpoints['HEAD /tiles/:z/:x/:y'] = (_request, z) => ({
+    status: z === '16' ? 502 : 200,
+  });
+  await basemap.checkTile({ z: 16, x: 0, y: 0 });
+
+  await basemap.checkTile({ z: 15, x: 0, y: 0 });
+  await basemap.refreshTileSource();
+
+  expect(basemap.store.getState()).toMatchObject({ failureCount: 0, recoveryCount: 1 });
+});
