@@ -12,6 +12,7 @@ import {
   showOnMap,
 } from './support/map';
 import { drawRoute, expectWaypointCount, getButton, getCenter, LAKE_LOOP } from './support/planner';
+import { createRoute } from './support/routes';
 
 const SWIPE_STEP_COUNT = 4;
 
@@ -57,6 +58,31 @@ test('a map opened offline gets its tiles when the network returns', async ({ pa
 
   await setAirplaneMode(page, false);
 
+  await expectTopographicTiles(page);
+});
+
+test('a thumbnail keeps its tiles after a restart with no network', async ({ page, account }) => {
+  await createRoute(account);
+  await openApp(page, account);
+  const tileImages = page.locator('img[src^="blob:"]');
+  await expect(tileImages.first()).toBeVisible();
+
+  await setAirplaneMode(page, true);
+  await page.reload();
+
+  await expect(tileImages.first()).toBeVisible();
+});
+
+test('a map explains a tile outage, and draws its tiles afterwards', async ({ page, account }) => {
+  const tileUrlPattern = /\/tiles\/\d+\//;
+  await page.route(tileUrlPattern, (route) => route.fulfill({ status: 502 }));
+  await openApp(page, account, '/planner');
+  const notice = page.getByText('Fond de carte indisponible');
+  await expect(notice).toBeVisible();
+
+  await page.unroute(tileUrlPattern);
+
+  await expect(notice).toBeHidden();
   await expectTopographicTiles(page);
 });
 

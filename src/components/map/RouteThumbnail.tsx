@@ -54,20 +54,27 @@ function TileImage({ tile, frame: { x, y, width, height } }: { tile: Tile; frame
   const { store } = useUserServices().basemap;
   const urlTemplate = useStore(store, (state) => state.tileSource?.urlTemplate);
   const authorization = useStore(store, (state) => state.authorization);
+  const uri = urlTemplate && buildTileUrl(urlTemplate, tile);
+  // A new `source` object can make expo-image request the tile again.
+  const source = useMemo(
+    () =>
+      authorization && uri?.startsWith(authorization.urlPrefix)
+        ? { uri, headers: { Authorization: authorization.headerValue } }
+        : null,
+    [authorization, uri],
+  );
 
-  if (!authorization || !urlTemplate?.startsWith(authorization.urlPrefix)) return null;
+  if (!source) return null;
   // Mounting the image again when the network returns is what retries it.
   if (hasFailedOffline && !isOnline) return null;
   return (
     <Image
-      source={{
-        uri: buildTileUrl(urlTemplate, tile),
-        headers: { Authorization: authorization.headerValue },
-      }}
+      source={source}
       cachePolicy="memory-disk"
       contentFit="fill"
       transition={durationsMs.fast}
       style={[styles.tile, { left: x, top: y, width, height }]}
+      onLoad={() => setHasFailedOffline(false)}
       onError={() => setHasFailedOffline(!isOnline)}
     />
   );

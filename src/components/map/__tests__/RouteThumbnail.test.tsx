@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Path } from 'react-native-svg';
 
@@ -12,11 +12,20 @@ import { RouteThumbnail } from '../RouteThumbnail';
 
 const THUMBNAIL = <RouteThumbnail previewPolyline={encodePolyline(buildLoopTrack())} size={96} />;
 
-it('loads its tiles with the bearer token, into the disk cache', async () => {
+async function renderWithTiles() {
   const context = await createTestContext();
   await context.basemap.refreshTileSource();
-
   await renderWithProviders(THUMBNAIL, context);
+  const setOnline = (isOnline: boolean) => act(() => context.network.store.setState({ isOnline }));
+  return { context, setOnline };
+}
+
+function fireTileEvent(eventName: 'load' | 'error') {
+  for (const image of screen.UNSAFE_getAllByType(Image)) fireEvent(image, eventName);
+}
+
+it('loads its tiles with the bearer token, into the disk cache', async () => {
+  const { context } = await renderWithTiles();
 
   expect(screen.UNSAFE_getAllByType(Image)[0]?.props).toMatchObject({
     cachePolicy: 'memory-disk',
@@ -25,6 +34,27 @@ it('loads its tiles with the bearer token, into the disk cache', async () => {
       headers: { Authorization: `Bearer ${context.session.getToken()}` },
     },
   });
+});
+
+it('does not request a tile again when the network drops', async () => {
+  const { setOnline } = await renderWithTiles();
+  const source: unknown = screen.UNSAFE_getAllByType(Image)[0]?.props.source;
+
+  setOnline(false);
+
+  expect(screen.UNSAFE_getAllByType(Image)[0]?.props.source).toBe(source);
+});
+
+it('keeps tiles that failed offline, then loaded, through the next outage', async () => {
+  const { setOnline } = await renderWithTiles();
+  setOnline(false);
+  fireTileEvent('error');
+  setOnline(true);
+  fireTileEvent('load');
+
+  setOnline(false);
+
+  expect(screen.UNSAFE_queryAllByType(Image)).not.toHaveLength(0);
 });
 
 it('draws the line without tiles when no style was ever fetched', async () => {
