@@ -27,7 +27,7 @@ export function redoState<State>(history: History<State>): History<State> {
   return { past: [...past, present], present: next, future: future.slice(0, -1) };
 }
 
-/** Changes every state in place of adding an undo step. */
+/** Updates every state without adding an undo step. */
 export function mapStates<State>(
   { past, present, future }: History<State>,
   update: (state: State) => State,

@@ -18,13 +18,15 @@ export function createLeg(points: TrackPoint[], attributes: LegAttributes = {}):
   if (!start || !end) throw new RangeError('points must not be empty');
   const cumulativeDistancesM = computeCumulativeDistancesM(points);
   const distanceM = cumulativeDistancesM.at(-1) ?? 0;
+  const isIncomplete = hasMissingElevations(points);
   return {
     id: createPlanId(),
-    status: hasMissingElevations(points) ? 'awaitingElevation' : 'resolved',
+    status: isIncomplete ? 'awaitingElevation' : 'resolved',
     isSnapped: false,
     hasAlpineSection: false,
     ...attributes,
     points,
+    hasMissingElevations: isIncomplete,
     distanceM,
     start,
     end,

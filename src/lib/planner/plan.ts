@@ -13,6 +13,7 @@ export interface Leg {
   points: TrackPoint[];
   isSnapped: boolean;
   hasAlpineSection: boolean;
+  hasMissingElevations: boolean;
   distanceM: number;
   start: TrackPoint;
   midpoint: TrackPoint;

@@ -1,4 +1,4 @@
-import { accumulateClimb, hasMissingElevations, INITIAL_CLIMB_STATE } from '@/lib/geo/climb';
+import { accumulateClimb, INITIAL_CLIMB_STATE } from '@/lib/geo/climb';
 import { MAX_POINT_COUNT } from '@/lib/routes/limits';
 import type { TrackPoint } from '@/lib/routes/types';
 
@@ -27,7 +27,7 @@ export function summarizePlan(plan: Plan): PlanSummary {
     distanceM,
     climbM,
     descentM,
-    hasMissingElevations: plan.legs.length > 0 && hasMissingElevations(points),
+    hasMissingElevations: plan.legs.some((leg) => leg.hasMissingElevations),
     sizeError: findSizeError(points.length, distanceM),
   };
 }

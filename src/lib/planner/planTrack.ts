@@ -12,11 +12,8 @@ const MIN_IMPORTED_LEG_COUNT = 3;
 const MAX_IMPORTED_LEG_COUNT = 12;
 
 export function getPlanPoints({ waypoints, legs }: Plan): TrackPoint[] {
-  const points: TrackPoint[] = (legs[0]?.points ?? waypoints).slice(0, 1);
-  for (const leg of legs) {
-    for (const point of leg.points.slice(1)) points.push(point);
-  }
-  return points;
+  const start: TrackPoint[] = (legs[0]?.points ?? waypoints).slice(0, 1);
+  return start.concat(...legs.map((leg) => leg.points.slice(1)));
 }
 
 export function convertPlanToTrack(plan: Plan): RouteTrack {
