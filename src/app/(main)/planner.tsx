@@ -1,7 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { PlannerEditor } from '@/components/planner/PlannerEditor';
-import { PlannerFallback } from '@/components/planner/PlannerFallback';
+import { RouteSourceFallback } from '@/components/routeDetail/RouteSourceFallback';
 import type { PlannerParams } from '@/lib/planner/plannerDraft';
 import { useInitialDraft } from '@/lib/planner/useInitialDraft';
 
@@ -19,7 +19,7 @@ export default function PlannerScreen() {
       {initialDraft.status === 'ready' ? (
         <PlannerEditor params={params} initialDraft={initialDraft} />
       ) : (
-        <PlannerFallback source={initialDraft} />
+        <RouteSourceFallback source={initialDraft} />
       )}
     </>
   );

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { RouteErrorScreen } from '@/components/routeDetail/RouteErrorScreen';
-import { RouteSkeletonScreen } from '@/components/routeDetail/RouteSkeletonScreen';
-import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailableScreen';
+import { RouteSourceFallback } from '@/components/routeDetail/RouteSourceFallback';
 import { TerrainFlyThrough } from '@/components/terrain/TerrainFlyThrough';
 import { TerrainNotice } from '@/components/terrain/TerrainNotice';
 import { useIsOnline } from '@/lib/network/useIsOnline';
@@ -19,10 +17,9 @@ export default function TerrainScreen() {
   if (!isOnline) return <TerrainNotice reason="offline" />;
   if (!TerrainView) return <TerrainNotice reason="unsupported" />;
   if (hasFailed) return <TerrainNotice reason="failed" onRetry={() => setHasFailed(false)} />;
-  if (source.status === 'none') return <RouteUnavailableScreen />;
-  if (source.status === 'loading') return <RouteSkeletonScreen />;
-  if (source.status === 'failed')
-    return <RouteErrorScreen error={source.error} onRetry={source.retry} />;
+  if (source.status !== 'own' && source.status !== 'public') {
+    return <RouteSourceFallback source={source} />;
+  }
   return (
     <TerrainFlyThrough
       TerrainView={TerrainView}

@@ -46,6 +46,30 @@ describe('3D view', () => {
     expect(await screen.findByText('La 3D nécessite une connexion')).toBeOnTheScreen();
   });
 
+  it('says that a route is no longer available', async () => {
+    await renderApp({ url: '/terrain?shareToken=revoked' });
+
+    expect(await screen.findByRole('heading', { name: 'Parcours indisponible' })).toBeOnTheScreen();
+  });
+
+  it('says that it is unavailable in a build without a Google Maps key', async () => {
+    const context = await createTestContext();
+    Object.assign(context.platform, { TerrainView: null });
+
+    await renderApp({ context, url: '/terrain' });
+
+    expect(await screen.findByText('La 3D n’est pas disponible')).toBeOnTheScreen();
+  });
+
+  it('loads again when retried after an error', async () => {
+    const { terrain } = await openTerrain();
+    act(terrain.getProps().onError);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Réessayer' }));
+
+    expect(await screen.findByText('Chargement du relief…')).toBeOnTheScreen();
+  });
+
   it('offers a retry when loading times out', async () => {
     await openTerrain();
 
