@@ -45,7 +45,7 @@ export function RouteFormSheet({
     mode: 'onChange',
   });
   const { errors, isDirty, isSubmitting } = formState;
-  const closeSheet = useDiscardGuard(isDirty && !onValuesChange, onClose);
+  const confirmClose = useDiscardGuard(isDirty && !onValuesChange, onClose);
 
   const reportValues = useEffectEvent((values: RouteFormValues) => onValuesChange?.(values));
   useEffect(
@@ -62,6 +62,11 @@ export function RouteFormSheet({
       setError('root', { type: 'saveFailed' });
     }
   });
+
+  function closeSheet() {
+    // The planner saves once its legs are snapped: an edit made meanwhile would be saved too.
+    if (!isSubmitting) confirmClose();
+  }
 
   const footer = (
     <>

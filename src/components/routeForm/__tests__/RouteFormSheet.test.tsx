@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createDeferred } from '@test/createDeferred';
 import { pressControl } from '@test/pressControl';
 import { renderWithProviders } from '@test/renderWithProviders';
 import { buildRouteRecord } from '@test/routeBuilders';
@@ -93,6 +94,16 @@ describe('RouteFormSheet', () => {
     await pressControl('Enregistrer');
 
     expect(onSubmit).toHaveBeenNthCalledWith(2, expect.objectContaining({ name: 'Crêtes' }));
+  });
+
+  it('stays open while it is saving', async () => {
+    const { onClose, onSubmit } = await renderSheet();
+    onSubmit.mockReturnValue(createDeferred().promise);
+    await pressControl('Enregistrer');
+
+    await pressControl('Fermer');
+
+    expect(onClose).not.toHaveBeenCalled();
   });
 
   it('asks before closing with typed text', async () => {
