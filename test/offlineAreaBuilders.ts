@@ -28,7 +28,10 @@ export function buildAreaRequest({ eastM = 0, ...overrides }: RequestOverrides =
 
 export function buildArea(
   overrides: AreaOverrides = {},
-  state: DownloadState = { state: 'ready', downloadedAt: '2027-01-08T12:00:00.000Z' },
+  state: DownloadState = {
+    state: 'ready',
+    downloadedAt: new Date('2027-01-08T12:00').toISOString(),
+  },
 ): OfflineArea {
   return { id: randomUUID(), bytes: 24e6, progress: 1, ...buildAreaRequest(overrides), ...state };
 }

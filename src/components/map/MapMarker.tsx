@@ -72,7 +72,6 @@ export function MapMarker({ label, zIndex = 0, onPress, children, ...props }: Ma
             isDraggable={isDraggable}
             onPress={onPress}
             onPressedChange={setIsPressed}
-            onDragStart={() => props.onDragStart?.()}
             onDrag={handleDrag}
             onDragEnd={handleDragEnd}
             onDragCancel={handleDragCancel}

@@ -13,7 +13,7 @@ import { mapColors, spacing } from '@/lib/theme/tokens';
 
 import { useCameraState } from './cameraContext';
 
-export function MapScale() {
+export function MapScale({ dataCredit }: { dataCredit?: string }) {
   const { formatNumber, unitSystem } = useFormatter();
   const { basemap } = useUserServices();
   const attribution = useStore(basemap.store, (state) => state.tileSource?.attribution);
@@ -31,7 +31,7 @@ export function MapScale() {
         allowFontScaling={false}
         style={styles.text}
       >
-        {joinLabels([length, attribution])}
+        {joinLabels([length, attribution, dataCredit])}
       </Text>
     </View>
   );
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    minHeight: 20,
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
@@ -51,5 +52,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   bar: { height: 5, borderWidth: 1.25, borderTopWidth: 0, borderColor: mapColors.control },
-  text: { flexShrink: 1, fontSize: 11 },
+  text: { flexShrink: 1, fontSize: 11, lineHeight: 13 },
 });

@@ -13,6 +13,8 @@ import { StatusBarScrim } from './StatusBarScrim';
 import { TopoMap, type TopoMapProps } from './TopoMap';
 
 const CORNER_CONTROL_WIDTH = spacing.gutter + sizes.touchTarget;
+/** Fits 2 lines, so that an attribution that wraps at some zooms does not move the controls. */
+const SCALE_ROW_HEIGHT = 36;
 
 interface MapScreenProps extends Omit<TopoMapProps, 'frameInsets' | 'overlay'> {
   /** Stacked below the status bar. */
@@ -23,6 +25,8 @@ interface MapScreenProps extends Omit<TopoMapProps, 'frameInsets' | 'overlay'> {
   hasCornerControlsOnly?: boolean;
   /** True when the children darken the map, which then takes a light status bar. */
   isMapDimmed?: boolean;
+  /** Follows the base map's attribution, for other data that the screen uses. */
+  dataCredit?: string;
   /** A `MapSheet`. */
   sheet: ReactNode;
 }
@@ -33,6 +37,7 @@ export function MapScreen({
   bottomControls,
   hasCornerControlsOnly = false,
   isMapDimmed = false,
+  dataCredit,
   sheet,
   ...mapProps
 }: MapScreenProps) {
@@ -91,16 +96,15 @@ export function MapScreen({
             onLayout={handleScaleLayout}
             style={[styles.scale, hasCornerControlsOnly && styles.scaleBesideControls]}
           >
-            <MapScale />
+            <MapScale dataCredit={dataCredit} />
           </View>
         </View>
       </Animated.View>
       <View style={styles.top}>
-        <View
-          onLayout={handleTopLayout}
-          style={[styles.controls, { paddingTop: statusBarHeight + spacing.md }]}
-        >
-          {topControls}
+        <View onLayout={handleTopLayout} style={styles.passThrough}>
+          <View style={[styles.controls, { paddingTop: statusBarHeight + spacing.md }]}>
+            {topControls}
+          </View>
         </View>
         <View
           style={
@@ -143,12 +147,21 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
   hidden: { opacity: 0, pointerEvents: 'none' },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
-  scale: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  scale: {
+    minHeight: SCALE_ROW_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'none',
+  },
   noticeBetweenControls: {
     position: 'absolute',
     left: CORNER_CONTROL_WIDTH + spacing.sm,
     right: CORNER_CONTROL_WIDTH + spacing.sm,
     pointerEvents: 'box-none',
   },
-  scaleBesideControls: { paddingTop: 0, paddingRight: CORNER_CONTROL_WIDTH },
+  scaleBesideControls: {
+    minHeight: 0,
+    paddingBottom: spacing.sm,
+    paddingRight: CORNER_CONTROL_WIDTH,
+  },
 });

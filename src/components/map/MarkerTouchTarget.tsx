@@ -14,7 +14,6 @@ const MIN_DRAG_DISTANCE_PT = 5;
 const RADIUS_PT = sizes.touchTarget / 2;
 
 export interface MarkerDragHandlers {
-  onDragStart: () => void;
   onDrag: (coordinate: Coordinate) => void;
   onDragEnd: (coordinate: Coordinate) => void;
   /** Called instead of `onDragEnd` when the system interrupts the gesture. */
@@ -48,7 +47,6 @@ export function MarkerTouchTarget({ coordinate, label, zIndex, ...props }: Marke
     .onStart(() => {
       touch.startDrag();
       controller.setTarget(null);
-      props.onDragStart();
     })
     .onUpdate((pointer) => props.onDrag(touch.getDraggedCoordinate(pointer)))
     .onEnd((pointer, isSuccess) => {

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import type { Place } from '@/lib/places/placesApi';
 import { usePlaceSearch } from '@/lib/places/usePlaceSearch';
 import type { Coordinate } from '@/lib/routes/types';
@@ -34,11 +35,16 @@ export function PlaceResults({ text, near, onSelect }: PlaceResultsProps) {
       );
     case 'found':
       return (
-        <ListGroup>
-          {search.places.map((place) => (
-            <PlaceRow key={place.id} place={place} near={near} onPress={() => onSelect(place)} />
-          ))}
-        </ListGroup>
+        <>
+          <ListGroup>
+            {search.places.map((place) => (
+              <PlaceRow key={place.id} place={place} near={near} onPress={() => onSelect(place)} />
+            ))}
+          </ListGroup>
+          <Text variant="caption" color="textCaption" align="center">
+            {t('credit')}
+          </Text>
+        </>
       );
     default:
       return (

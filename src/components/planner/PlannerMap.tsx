@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { MapMarker } from '@/components/map/MapMarker';
@@ -33,6 +34,7 @@ interface PlannerMapProps {
 }
 
 export function PlannerMap({ planner, onClose, onSave }: PlannerMapProps) {
+  const { t } = useTranslation('planner');
   const { mapPosition } = useUserServices();
   const mapRef = useRef<TopoMapHandle>(null);
   const [initialBbox] = useState(() => computePlanBbox(planner));
@@ -73,6 +75,7 @@ export function PlannerMap({ planner, onClose, onSave }: PlannerMapProps) {
       <MapScreen
         ref={mapRef}
         fitBbox={initialBbox}
+        dataCredit={t('trailCredit')}
         onPress={handleMapPress}
         topControls={
           <>

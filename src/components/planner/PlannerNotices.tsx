@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import type { ApiErrorCode } from '@/lib/api/errors';
 import { useIsOnline } from '@/lib/network/useIsOnline';
 import type { Place } from '@/lib/places/placesApi';
+import { listAlpineSections } from '@/lib/planner/alpineSections';
 import type { Planner } from '@/lib/planner/planner';
 import { usePlan } from '@/lib/planner/usePlan';
 import { shadows } from '@/lib/theme/tokens';
@@ -27,9 +28,9 @@ interface PlannerNoticesProps {
 export function PlannerNotices({ planner, place, onPlaceAdd }: PlannerNoticesProps) {
   const { t } = useTranslation('planner');
   const snapMessage = useSnapMessage(planner);
-  const { legs } = usePlan(planner);
-  const firstAlpineIndex = legs.findIndex((leg) => leg.hasAlpineSection);
-  const lastAlpineIndex = legs.findLastIndex((leg) => leg.hasAlpineSection);
+  const alpineRanges = listAlpineSections(usePlan(planner)).map(({ startIndex, endIndex }) =>
+    t('alpineRange', { from: startIndex + 1, to: endIndex + 1 }),
+  );
 
   return (
     <>
@@ -46,11 +47,11 @@ export function PlannerNotices({ planner, place, onPlaceAdd }: PlannerNoticesPro
       {snapMessage !== null && (
         <Banner icon="information-circle-outline" message={snapMessage} style={styles.notice} />
       )}
-      {firstAlpineIndex !== -1 && (
+      {alpineRanges.length > 0 && (
         <Banner
           tone="error"
           icon="warning-outline"
-          message={t('alpineWarning', { from: firstAlpineIndex + 1, to: lastAlpineIndex + 2 })}
+          message={t('alpineWarning', { ranges: alpineRanges.join(', ') })}
           style={styles.notice}
         />
       )}

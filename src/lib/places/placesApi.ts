@@ -11,7 +11,7 @@ export async function fetchPlaces(
   near: Coordinate | undefined,
   signal: AbortSignal,
 ): Promise<Place[]> {
-  const { data } = await api.http.get<{ places: Place[] }>('/places', {
+  const { data } = await api.http.get<Schema<'PlaceResults'>>('/places', {
     params: { q: query, lat: near?.lat, lon: near?.lon },
     signal,
   });

@@ -29,6 +29,14 @@ describe('PlaceSearch', () => {
     expect(await screen.findByText('Lac · 2 120 m')).toBeOnTheScreen();
   });
 
+  it('credits OpenStreetMap under the results', async () => {
+    await renderSearch();
+
+    enterQuery('lac');
+
+    expect(await screen.findByText('© les contributeurs d’OpenStreetMap')).toBeOnTheScreen();
+  });
+
   it('sends one request for quick keystrokes, with the map’s centre', async () => {
     const { fakeApi } = await renderSearch();
 

@@ -16,6 +16,12 @@ describe('an empty planner', () => {
     expect(screen.getByText('Placez votre départ')).toBeOnTheScreen();
   });
 
+  it('credits OpenStreetMap beside the base map', async () => {
+    await openPlanner();
+
+    expect(await screen.findByText(/Carte de test.*OpenStreetMap/)).toBeOnTheScreen();
+  });
+
   it('cannot save a single point, and says why', async () => {
     await openPlanner();
 
@@ -59,17 +65,6 @@ describe('a new leg', () => {
     expect(screen.getByLabelText('Distance 1,4 km')).toBeOnTheScreen();
   });
 
-  it('is snapped and timed for the chosen sport', async () => {
-    const { fakeApi } = await openPlanner();
-    await pressControl(/^Sport/);
-    await pressControl(/Vélo/, 'radio');
-
-    await drawRoute();
-
-    expect(fakeApi.listRequests('POST /snap')[0]?.body).toMatchObject({ sport: 'bike' });
-    expect(screen.getByLabelText('Durée estimée 14 min')).toBeOnTheScreen();
-  });
-
   it.each([
     ['snap_no_way_nearby', /Aucun sentier près/],
     ['snap_no_connection', /Aucun sentier ne relie/],
@@ -106,6 +101,32 @@ describe('a new leg', () => {
     await drawRoute(points);
 
     expect(screen.getByText(/Passage alpin .* entre les points 1 et 2/)).toBeOnTheScreen();
+  });
+});
+
+describe('a change of sport', () => {
+  async function drawThenChooseBike() {
+    const context = await openPlanner();
+    await drawRoute();
+    await pressControl(/^Sport/);
+    await pressControl(/Vélo/, 'radio');
+    return context;
+  }
+
+  it('estimates the duration of the whole route again', async () => {
+    await drawThenChooseBike();
+
+    expect(screen.getByLabelText('Durée estimée 14 min')).toBeOnTheScreen();
+  });
+
+  it('applies to the snapping of new legs only', async () => {
+    const { fakeApi } = await drawThenChooseBike();
+
+    await drawRoute([SOUTH_EAST]);
+
+    expect(fakeApi.listRequests('POST /snap')).toMatchObject(
+      ['hike', 'hike', 'bike'].map((sport) => ({ body: { sport } })),
+    );
   });
 });
 

@@ -6,6 +6,7 @@ export const places: typeof french = {
   placeholder: 'Place, summit, hut',
   shortPlaceholder: 'Search',
   clear: 'Clear the text',
+  credit: '© OpenStreetMap contributors',
   failed: 'Search failed',
   idle: {
     title: 'Where are you going?',

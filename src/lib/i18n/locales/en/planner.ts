@@ -7,7 +7,7 @@ export const planner: typeof french = {
   undo: 'Undo',
   redo: 'Redo',
   addPlace: 'Add to route',
-  sourceUnavailable: 'It was deleted, or is no longer shared.',
+  trailCredit: '© OpenStreetMap',
   hint: {
     start: { title: 'Place your start', message: 'Tap the map or search for a place.' },
     next: { title: 'Add the next point', message: 'A route needs at least 2 points.' },
@@ -52,7 +52,8 @@ export const planner: typeof french = {
     unavailable: 'Trails cannot be followed right now: this leg stays straight.',
   },
   alpineWarning:
-    'Alpine section (T4 or above) between points {{from}} and {{to}}: exposed terrain, experience needed.',
+    'Alpine section (T4 or above) between points {{ranges}}: exposed terrain, experience needed.',
+  alpineRange: '{{from}} and {{to}}',
   tooManyPoints: 'This route has more than {{limit}} GPS points. Shorten it to save it.',
   save: {
     route: 'Save route',

@@ -4,6 +4,7 @@ export const places = {
   placeholder: 'Lieu, sommet, refuge',
   shortPlaceholder: 'Rechercher',
   clear: 'Effacer le texte',
+  credit: '© les contributeurs d’OpenStreetMap',
   failed: 'Recherche impossible',
   idle: {
     title: 'Où allez-vous ?',

@@ -5,7 +5,7 @@ export const planner = {
   undo: 'Annuler',
   redo: 'Rétablir',
   addPlace: 'Ajouter au tracé',
-  sourceUnavailable: 'Il a été supprimé, ou n’est plus partagé.',
+  trailCredit: '© OpenStreetMap',
   hint: {
     start: { title: 'Placez votre départ', message: 'Touchez la carte ou cherchez un lieu.' },
     next: {
@@ -16,7 +16,7 @@ export const planner = {
   sport: {
     button: 'Sport : {{sport}}',
     title: 'Sport',
-    subtitle: 'La durée estimée et les chemins empruntés en dépendent.',
+    subtitle: 'La durée estimée et les chemins des prochains tronçons en dépendent.',
     hike: 'Par les sentiers, au pas du marcheur.',
     trail: 'Par les sentiers, en courant.',
     bike: 'Routes et pistes, sans escaliers.',
@@ -57,7 +57,8 @@ export const planner = {
       'Impossible de suivre les sentiers pour l’instant : ce tronçon reste en ligne droite.',
   },
   alpineWarning:
-    'Passage alpin (T4 ou plus) entre les points {{from}} et {{to}} : terrain exposé, expérience requise.',
+    'Passage alpin (T4 ou plus) entre les points {{ranges}} : terrain exposé, expérience requise.',
+  alpineRange: '{{from}} et {{to}}',
   tooManyPoints: 'Ce tracé dépasse {{limit}} points GPS. Raccourcissez-le pour l’enregistrer.',
   save: {
     route: 'Enregistrer l’itinéraire',
