@@ -1,12 +1,13 @@
 import { RangeSlider } from '@react-native-assets/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Text } from '@/components/ui/Text';
+import { useSliderAppearance } from '@/components/ui/useSliderAppearance';
 import {
   FULL_RANGE,
   isSameRange,
@@ -14,15 +15,10 @@ import {
   type RangeName,
   type StopRange,
 } from '@/lib/community/searchFilters';
-import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { shadows, sizes, spacing } from '@/lib/theme/tokens';
+import { spacing } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { useFormatRange } from './useFormatRange';
-
-const THUMB_SIZE = 28;
-/** At either end of the track, half of a thumb lies outside the slider. */
-const SLIDER_HIT_SLOP = { left: THUMB_SIZE, right: THUMB_SIZE };
 
 interface RangeFilterSheetProps {
   name: RangeName;
@@ -32,7 +28,7 @@ interface RangeFilterSheetProps {
 }
 
 export function RangeFilterSheet({ name, initialRange, onChange, onClose }: RangeFilterSheetProps) {
-  const styles = useStyles();
+  const sliderAppearance = useSliderAppearance();
   const { colors } = useTheme();
   const { t } = useTranslation('community');
   const formatRange = useFormatRange();
@@ -68,6 +64,7 @@ export function RangeFilterSheet({ name, initialRange, onChange, onClose }: Rang
         {describeRange(range)}
       </Text>
       <RangeSlider
+        {...sliderAppearance}
         range={range}
         minimumValue={FULL_RANGE[0]}
         maximumValue={FULL_RANGE[1]}
@@ -75,12 +72,6 @@ export function RangeFilterSheet({ name, initialRange, onChange, onClose }: Rang
         onValueChange={setRange}
         inboundColor={colors.accent}
         outboundColor={colors.border}
-        trackHeight={6}
-        thumbSize={THUMB_SIZE}
-        thumbTintColor={colors.onAccent}
-        thumbStyle={styles.thumb}
-        hitSlop={SLIDER_HIT_SLOP}
-        style={styles.slider}
       />
       <View style={styles.row}>
         {RANGE_PRESETS[name].map((preset) => (
@@ -98,9 +89,7 @@ export function RangeFilterSheet({ name, initialRange, onChange, onClose }: Rang
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  slider: { height: sizes.touchTarget, marginHorizontal: THUMB_SIZE / 2 },
-  thumb: { borderWidth: 3, borderColor: colors.accent, boxShadow: shadows.subtle },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   cell: { flexGrow: 1, flexBasis: '40%' },
-}));
+});

@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +10,8 @@ import { useFormatter } from '@/lib/format/useFormatter';
 import type { FlyThrough } from '@/lib/terrain/useFlyThrough';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
+
+import { FlightSlider } from './FlightSlider';
 
 /** How far the panel's rounded top extends over the terrain. */
 export const PANEL_OVERLAP = radii.sheet;
@@ -23,7 +23,6 @@ interface FlyThroughPanelProps {
 
 export function FlyThroughPanel({ flyThrough, isDisabled }: FlyThroughPanelProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { t } = useTranslation(['terrain', 'common']);
   const { formatDistance, formatElevation, formatPercent } = useFormatter();
   const paddingBottom = useBottomPadding();
@@ -54,17 +53,7 @@ export function FlyThroughPanel({ flyThrough, isDisabled }: FlyThroughPanelProps
           onPress={isPlaying ? () => pauseAt(progress) : startPlayback}
           style={styles.playButton}
         />
-        <Slider
-          accessibilityLabel={t('slider')}
-          value={progress}
-          onValueChange={pauseAt}
-          disabled={isDisabled}
-          tapToSeek
-          thumbTintColor={colors.accent}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.border}
-          style={styles.slider}
-        />
+        <FlightSlider progress={progress} isDisabled={isDisabled} onChange={pauseAt} />
         <Text variant="caption" color="textCaption">
           {formatDistance(totalDistanceM).text}
         </Text>
@@ -84,5 +73,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   playButton: { width: sizes.control, height: sizes.control },
-  slider: { flex: 1, height: sizes.touchTarget },
 }));

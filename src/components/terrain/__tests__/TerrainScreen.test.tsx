@@ -22,9 +22,20 @@ describe('3D view', () => {
     const { terrain, route } = await openTerrain();
     act(terrain.getProps().onReady);
 
-    fireEvent(screen.getByLabelText('Position sur le parcours'), 'valueChange', 0.25);
+    fireEvent(screen.UNSAFE_getByProps({ maximumValue: 1 }), 'valueChange', 0.25);
 
     expect(computeDistanceM(route.start, terrain.getProps().pose.marker)).toBeCloseTo(1000, 0);
+  });
+
+  it('moves along the route with a screen reader', async () => {
+    const { terrain } = await openTerrain();
+    act(terrain.getProps().onReady);
+
+    fireEvent(screen.getByLabelText('Position sur le parcours'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByLabelText('Position sur le parcours')).toHaveAccessibilityValue({ now: 5 });
   });
 
   it('plays to the end of the route and stops', async () => {
