@@ -54,7 +54,7 @@ export function EstimateSheet({ route }: { route: RouteRecord }) {
         {t('download.title')}
       </Text>
       {refusal ? (
-        <RefusalBanner refusal={refusal} tileCount={estimate.tileCount} />
+        <RefusalBanner refusal={refusal} estimate={estimate} />
       ) : (
         <Text color="textSecondary">
           {t('download.message', {

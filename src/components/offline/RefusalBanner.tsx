@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/lib/format/useFormatter';
 import {
-  MAX_AREA_TILE_COUNT,
+  estimateMaxSurfaceM2,
   MAX_TOTAL_BYTES,
+  type AreaEstimate,
   type DownloadRefusal,
 } from '@/lib/offline/areaEstimate';
 
 interface RefusalBannerProps {
   refusal: DownloadRefusal;
-  tileCount: number;
+  estimate: AreaEstimate;
 }
 
-export function RefusalBanner({ refusal, tileCount }: RefusalBannerProps) {
+export function RefusalBanner({ refusal, estimate }: RefusalBannerProps) {
   const { t } = useTranslation('offline');
-  const { formatNumber, formatSize } = useFormatter();
+  const { formatArea, formatSize } = useFormatter();
   const message = t(`refusals.${refusal}`, {
-    tileCount: formatNumber(tileCount),
-    maxTileCount: formatNumber(MAX_AREA_TILE_COUNT),
+    maxSurface: formatArea(estimateMaxSurfaceM2(estimate)).text,
     limit: formatSize(MAX_TOTAL_BYTES).text,
   });
 

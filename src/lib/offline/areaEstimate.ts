@@ -44,6 +44,11 @@ export function computeSurfaceM2([minLat, minLon, maxLat, maxLon]: Bbox): number
   return widthM * heightM;
 }
 
+/** The surface of `MAX_AREA_TILE_COUNT` tiles at the area's latitude, to 2 significant digits. */
+export function estimateMaxSurfaceM2({ bbox, tileCount }: AreaEstimate): number {
+  return Number(((computeSurfaceM2(bbox) * MAX_AREA_TILE_COUNT) / tileCount).toPrecision(2));
+}
+
 /** Unfinished areas count for their expected size, so that a queue cannot exceed the limit. */
 export function findDownloadRefusal(
   { tileCount, estimatedBytes }: AreaEstimate,

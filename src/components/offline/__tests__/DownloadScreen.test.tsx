@@ -64,7 +64,7 @@ it('explains why an area of 0 bytes was not saved', async () => {
 it('refuses an area of more than 30,000 tiles', async () => {
   await renderDownloadScreen(buildStraightTrack({ distanceM: 120_000, bearingDeg: 45 }));
 
-  expect(await screen.findByText(/trop grande.*30 000 au plus/)).toBeOnTheScreen();
+  expect(await screen.findByText(/trop grande.*4 100 km² au plus/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', DOWNLOAD_BUTTON)).not.toBeOnTheScreen();
 });
 

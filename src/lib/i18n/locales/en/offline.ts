@@ -33,7 +33,7 @@ export const offline: typeof french = {
   },
   refusals: {
     tile_count_limit:
-      'This area is too large for one map ({{tileCount}} tiles, {{maxTileCount}} at most). Split the route into stages.',
+      'This area is too large for one map: about {{maxSurface}} at most. Split the route into stages.',
     total_size_limit: 'Your maps would exceed the {{limit}} limit. Delete one to make room.',
     storage_full: 'Not enough room on this phone. Free up space, then try again.',
   },

@@ -31,7 +31,7 @@ export const offline = {
   },
   refusals: {
     tile_count_limit:
-      'Cette zone est trop grande pour une seule carte ({{tileCount}} tuiles, {{maxTileCount}} au plus). Découpez le parcours en étapes.',
+      'Cette zone est trop grande pour une seule carte : environ {{maxSurface}} au plus. Découpez le parcours en étapes.',
     total_size_limit:
       'Vos cartes dépasseraient la limite de {{limit}}. Supprimez-en une pour faire de la place.',
     storage_full: 'Pas assez de place sur ce téléphone. Libérez de l’espace, puis réessayez.',
