@@ -7,10 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { joinLabels } from '@/lib/format/joinLabels';
-import { useFormatter } from '@/lib/format/useFormatter';
 import type { RouteRecord } from '@/lib/routes/routeRecord';
-import { useRoutes } from '@/lib/routes/useRoutes';
 import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
 
 import { RouteOption } from './RouteOption';
@@ -19,10 +16,22 @@ import { RouteOption } from './RouteOption';
 const PAGE_SIZE = 20;
 const MIN_SEARCHABLE_ROUTE_COUNT = 7;
 
-export function RouteChooserSheet({ onClose }: { onClose: () => void }) {
+interface RouteChooserSheetProps extends Omit<RouteOptionsProps, 'onSelect'> {
+  title: string;
+  /** The screen that opens for the chosen route. */
+  getHref: (route: RouteRecord) => Href;
+  onClose: () => void;
+}
+
+export function RouteChooserSheet({
+  title,
+  routes,
+  describeRoute,
+  getHref,
+  onClose,
+}: RouteChooserSheetProps) {
   const { t } = useTranslation('offline');
   const router = useRouter();
-  const routes = useRoutes();
 
   function openScreen(href: Href) {
     onClose();
@@ -30,7 +39,7 @@ export function RouteChooserSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <ModalSheet title={t('chooser.title')} onClose={onClose}>
+    <ModalSheet title={title} onClose={onClose}>
       {routes.length === 0 ? (
         <EmptyState
           isCompact
@@ -45,7 +54,11 @@ export function RouteChooserSheet({ onClose }: { onClose: () => void }) {
           />
         </EmptyState>
       ) : (
-        <RouteOptions routes={routes} onSelect={(route) => openScreen(`/download/${route.id}`)} />
+        <RouteOptions
+          routes={routes}
+          describeRoute={describeRoute}
+          onSelect={(route) => openScreen(getHref(route))}
+        />
       )}
     </ModalSheet>
   );
@@ -53,12 +66,12 @@ export function RouteChooserSheet({ onClose }: { onClose: () => void }) {
 
 interface RouteOptionsProps {
   routes: readonly RouteRecord[];
+  describeRoute: (route: RouteRecord) => string;
   onSelect: (route: RouteRecord) => void;
 }
 
-function RouteOptions({ routes, onSelect }: RouteOptionsProps) {
-  const { t } = useTranslation(['offline', 'common']);
-  const { formatDistance } = useFormatter();
+function RouteOptions({ routes, describeRoute, onSelect }: RouteOptionsProps) {
+  const { t } = useTranslation('offline');
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const searchText = normalizeSearchText(query);
@@ -84,10 +97,7 @@ function RouteOptions({ routes, onSelect }: RouteOptionsProps) {
         <RouteOption
           key={route.id}
           route={route}
-          description={joinLabels([
-            t(`common:sports.${route.sport}`),
-            formatDistance(route.distanceM).text,
-          ])}
+          description={describeRoute(route)}
           onPress={() => onSelect(route)}
         />
       ))}

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AreaSections } from '@/components/offline/AreaSections';
+import { DownloadRouteChooser } from '@/components/offline/DownloadRouteChooser';
 import { EmptyAreaBanner } from '@/components/offline/EmptyAreaBanner';
 import { LowStorageBanner } from '@/components/offline/LowStorageBanner';
-import { RouteChooserSheet } from '@/components/offline/RouteChooserSheet';
 import { StorageCard } from '@/components/offline/StorageCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -43,7 +43,7 @@ export default function OfflineMapsScreen() {
           {downloadButton}
         </EmptyState>
       )}
-      {isChoosingRoute && <RouteChooserSheet onClose={() => setIsChoosingRoute(false)} />}
+      {isChoosingRoute && <DownloadRouteChooser onClose={() => setIsChoosingRoute(false)} />}
     </Screen>
   );
 }

@@ -55,11 +55,7 @@ export const recording: typeof french = {
     start: 'Start recording',
     startFailed: 'Recording did not start. Check your location settings and free storage.',
   },
-  routePicker: {
-    title: 'Follow a route',
-    empty: 'No route to follow yet',
-    showAll: 'See all my routes',
-  },
+  routePicker: { title: 'Follow a route' },
   defaultName: {
     hike: 'Hike on {{date}}',
     trail: 'Trail run on {{date}}',

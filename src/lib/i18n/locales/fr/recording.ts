@@ -53,11 +53,7 @@ export const recording = {
     start: 'Démarrer la sortie',
     startFailed: 'L’enregistrement n’a pas démarré. Vérifiez la localisation et l’espace libre.',
   },
-  routePicker: {
-    title: 'Suivre un itinéraire',
-    empty: 'Aucun parcours à suivre pour l’instant',
-    showAll: 'Voir tous mes parcours',
-  },
+  routePicker: { title: 'Suivre un itinéraire' },
   defaultName: {
     hike: 'Randonnée du {{date}}',
     trail: 'Trail du {{date}}',
