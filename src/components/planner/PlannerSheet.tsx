@@ -30,7 +30,7 @@ export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps)
   const isShortScreen = useIsShortScreen();
   const profileHeight = isShortScreen ? PROFILE_HEIGHTS.short : PROFILE_HEIGHTS.regular;
 
-  const header = (
+  const statRow = (
     <StatRow>
       <Stat label={t('common:stats.distance')} value={formatDistance(stats.distanceM)} />
       <Stat label={t('common:stats.climb')} value={formatElevation(stats.climbM)} />
@@ -51,19 +51,37 @@ export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps)
     </>
   );
 
+  const hasLine = stats.sizeError !== 'tooFewPoints';
+  const profile = hasLine ? (
+    <ElevationProfile
+      points={stats.points}
+      height={profileHeight}
+      isLoading={stats.isResolving}
+      onScrub={planner.setScrubbedCoordinate}
+    />
+  ) : (
+    <PlannerHint hasStart={stats.points.length > 0} minHeight={profileHeight} />
+  );
+  const actions = <PlanActions planner={planner} onOpenList={onOpenList} />;
+
+  if (isShortScreen) {
+    // The sheet opens lowered, to leave room for the map: it shows the hint, then the actions.
+    const header = (
+      <>
+        {statRow}
+        {hasLine ? actions : profile}
+      </>
+    );
+    return (
+      <MapSheet snapPoints={SNAP_POINTS} header={header} footer={footer}>
+        {hasLine ? profile : actions}
+      </MapSheet>
+    );
+  }
   return (
-    <MapSheet snapPoints={SNAP_POINTS} initialIndex={1} header={header} footer={footer}>
-      {stats.sizeError === 'tooFewPoints' ? (
-        <PlannerHint hasStart={stats.points.length > 0} minHeight={profileHeight} />
-      ) : (
-        <ElevationProfile
-          points={stats.points}
-          height={profileHeight}
-          isLoading={stats.isResolving}
-          onScrub={planner.setScrubbedCoordinate}
-        />
-      )}
-      <PlanActions planner={planner} onOpenList={onOpenList} />
+    <MapSheet snapPoints={SNAP_POINTS} initialIndex={1} header={statRow} footer={footer}>
+      {profile}
+      {actions}
     </MapSheet>
   );
 }

@@ -25,7 +25,7 @@ export const planner: typeof french = {
     list_one: '{{count}} point',
     list_other: '{{count}} points',
     closeLoop: 'Close loop',
-    outAndBack: 'Out and back',
+    outAndBack: 'Out & back',
     reverse: 'Reverse',
   },
   waypoint: {
