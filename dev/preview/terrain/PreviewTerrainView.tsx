@@ -19,10 +19,9 @@ export function PreviewTerrainView({ scene, pose, onReady }: TerrainViewProps) {
     const map = createTerrainMap(container, scene, pose.camera);
     container.maplibreMap = map;
     map.on('style.load', onReady);
-    return {
-      map,
-      marker: new Marker({ color: mapColors.control }).setLngLat(pose.marker).addTo(map),
-    };
+    // As on the phone, the marker stays visible behind a ridge.
+    const marker = new Marker({ color: mapColors.control, opacityWhenCovered: '1' });
+    return { map, marker: marker.setLngLat(pose.marker).addTo(map) };
   });
 
   useEffect(() => {
