@@ -2,7 +2,8 @@ import { computeDestination } from '@/lib/geo/bearing';
 
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';
-import { drawRoute, expectWaypointCount, getButton, LAKE_LOOP } from './support/planner';
+import { getButton } from './support/getButton';
+import { drawRoute, expectWaypointCount, LAKE_LOOP } from './support/planner';
 
 test('three taps 1 km apart measure 2 km, and undo removes the last point', async ({
   page,

@@ -6,7 +6,8 @@ import { readEmailCode } from './support/accounts';
 import { openApp } from './support/device';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { drawRoute, getButton, saveRoute } from './support/planner';
+import { getButton } from './support/getButton';
+import { drawRoute, saveRoute } from './support/planner';
 import { listRoutes } from './support/routes';
 import {
   getRouteCard,

@@ -1,11 +1,7 @@
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';
-import {
-  finishOuting,
-  getButton,
-  hasBackgroundLocation,
-  startFirstOuting,
-} from './support/recording';
+import { getButton } from './support/getButton';
+import { finishOuting, hasBackgroundLocation, startFirstOuting } from './support/recording';
 import { listRoutes } from './support/routes';
 
 const WALK_S = 120;

@@ -1,4 +1,4 @@
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';

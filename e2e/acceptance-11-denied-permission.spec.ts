@@ -1,6 +1,7 @@
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, updateGpsSettings } from './support/recording';
+import { getButton } from './support/getButton';
+import { updateGpsSettings } from './support/recording';
 
 test('denied location is explained with a settings link, until it is granted', async ({
   page,

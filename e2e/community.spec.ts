@@ -1,4 +1,4 @@
-import { buildCoordinate, buildStraightTrack } from '@test/trackBuilders';
+import { buildCoordinate, buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { createAccount, createEmailAddress } from './support/accounts';
 import { openApp } from './support/device';

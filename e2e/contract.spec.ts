@@ -9,8 +9,8 @@ import {
   buildNextWrite,
   buildWrite,
   type WriteOverrides,
-} from '@test/routeBuilders';
-import { addTimestamps, buildStraightTrack } from '@test/trackBuilders';
+} from '@test/builders/routeBuilders';
+import { addTimestamps, buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { CONTRACT_TARGETS, type ContractClient, createContractClient } from './support/contract';
 

@@ -4,6 +4,7 @@ import type { Point } from '@/lib/map/mercator';
 
 import { openApp, setAirplaneMode } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 import {
   dragOnMap,
   expectPlainBackground,
@@ -11,7 +12,7 @@ import {
   getPagePoint,
   showOnMap,
 } from './support/map';
-import { drawRoute, expectWaypointCount, getButton, getCenter, LAKE_LOOP } from './support/planner';
+import { drawRoute, expectWaypointCount, getCenter, LAKE_LOOP } from './support/planner';
 import { createRoute } from './support/routes';
 
 const SWIPE_STEP_COUNT = 4;

@@ -6,11 +6,11 @@ import type { Coordinate } from '@/lib/routes/types';
 import type { TestAccount } from './support/accounts';
 import { openApp, setAirplaneMode } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 import { getPagePoint, getSourceCoordinates, showOnMap } from './support/map';
 import {
   drawRoute,
   expectWaypointCount,
-  getButton,
   getCenter,
   LAKE_LOOP,
   saveRoute,

@@ -1,6 +1,7 @@
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';
-import { finishOuting, getButton, startFirstOuting } from './support/recording';
+import { getButton } from './support/getButton';
+import { finishOuting, startFirstOuting } from './support/recording';
 import { getSheetHandle } from './support/sheet';
 
 test.beforeEach(async ({ page, account }) => {

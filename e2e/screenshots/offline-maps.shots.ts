@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { openApp, setAirplaneMode, updateDeviceSettings } from '../support/device';
 import { expect, test } from '../support/fixtures';

@@ -1,7 +1,8 @@
 import { openApp, setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/getButton';
 import { getPagePoint, tapMap, waitForMapIdle } from '../support/map';
-import { drawRoute, getButton, LAKE_LOOP, startDrag, waitForLegs } from '../support/planner';
+import { drawRoute, LAKE_LOOP, startDrag, waitForLegs } from '../support/planner';
 import { createRoute, LONG_ROUTE_NAME } from '../support/routes';
 
 test('planner', async ({ page, account, saveScreenshot }) => {

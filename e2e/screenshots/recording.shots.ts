@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { openApp, setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/getButton';
 import { waitForMapIdle } from '../support/map';
 import { downloadAroundRoute } from '../support/offlineMaps';
-import { finishOuting, getButton, startFirstOuting, updateGpsSettings } from '../support/recording';
+import { finishOuting, startFirstOuting, updateGpsSettings } from '../support/recording';
 import { createRoute, LONG_ROUTE_NAME, readDemoTrack } from '../support/routes';
 import { expandSheet } from '../support/sheet';
 

@@ -1,4 +1,4 @@
-import { buildNextWrite } from '@test/routeBuilders';
+import { buildNextWrite } from '@test/builders/routeBuilders';
 
 import { openApp, setAirplaneMode } from '../support/device';
 import { API_URL } from '../support/environment';

@@ -4,7 +4,7 @@ import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 import { computeBbox } from '@/lib/geo/bbox';
 import type { Point } from '@/lib/map/mercator';
 import type { Coordinate } from '@/lib/routes/types';
-import { listGeometryCoordinates } from '@test/listGeometryCoordinates';
+import { listGeometryCoordinates } from '@test/support/listGeometryCoordinates';
 
 import type { MapContainer } from '../../dev/preview/map/createMapLibreMap';
 

@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Point } from '@/lib/map/mercator';
 import type { Coordinate } from '@/lib/routes/types';
 
+import { getButton } from './getButton';
 import { getSourceCoordinates, showOnMap, tapMap, waitForMapIdle } from './map';
 
 /** Six points near the trails of the demo region's "Boucle des lacs", clockwise from Valcroze. */
@@ -14,10 +15,6 @@ export const LAKE_LOOP = [
   { lat: 45.2221, lon: 6.1207 },
   { lat: 45.2166, lon: 6.1077 },
 ] as const;
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function expectWaypointCount(page: Page, waypointCount: number): Promise<void> {
   await expect(getButton(page, new RegExp(`^${waypointCount} points?$`))).toBeVisible();

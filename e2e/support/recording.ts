@@ -1,5 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './getButton';
 import type { GpsSettings } from '../../dev/preview/location/gpsStore';
 
 export async function updateGpsSettings(page: Page, changes: Partial<GpsSettings>): Promise<void> {
@@ -14,10 +15,6 @@ export function listNotificationTitles(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     window.previewNotifications.getState().notifications.map(({ title }) => title),
   );
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 /** From the ready state, on a device that has not started an outing yet. */

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import type { Schema } from '@/lib/api/schema';
 import { parseGpx } from '@/lib/gpx/parseGpx';
 import type { TrackPoint } from '@/lib/routes/types';
-import { buildWrite } from '@test/routeBuilders';
+import { buildWrite } from '@test/builders/routeBuilders';
 
 import type { TestAccount } from './accounts';
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { drawRoute, openPlanner } from '@/components/planner/__tests__/plannerDriver';
+import { NORTH_EAST, NORTH_WEST, SOUTH_WEST } from '@test/builders/planBuilders';
+import { buildNewRoute } from '@test/builders/routeBuilders';
 import type { FakeApi } from '@test/fakeApi/createFakeApi';
-import { NORTH_EAST, NORTH_WEST, SOUTH_WEST } from '@test/planBuilders';
-import { pressControl } from '@test/pressControl';
-import { renderApp, renderSignedOutApp } from '@test/renderApp';
-import { buildNewRoute } from '@test/routeBuilders';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp, renderSignedOutApp } from '@test/support/renderApp';
 
 // The server's responses are those that docs/deployment.md lists under "Outages".
 

@@ -1,5 +1,5 @@
 import type { FetchStream } from '@/platform/device';
-import { createDeferred } from '@test/createDeferred';
+import { createDeferred } from '@test/support/createDeferred';
 
 import { createAxiosAdapter } from './createAxiosAdapter';
 import { createFakeServer, type FakeServer } from './createFakeServer';

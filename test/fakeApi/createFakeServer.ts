@@ -6,7 +6,7 @@ import {
   buildNextWrite,
   buildWrite,
   type WriteOverrides,
-} from '@test/routeBuilders';
+} from '@test/builders/routeBuilders';
 
 import { createAccountEndpoints } from './accountEndpoints';
 import { createAuthEndpoints } from './authEndpoints';

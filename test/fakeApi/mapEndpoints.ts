@@ -1,7 +1,7 @@
 import type { Schema } from '@/lib/api/schema';
 import type { Coordinate } from '@/lib/routes/types';
-import { buildTileStyle } from '@test/mapBuilders';
-import { buildCoordinate, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildTileStyle } from '@test/builders/mapBuilders';
+import { buildCoordinate, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import type { FakeDatabase } from './FakeDatabase';
 import type { Endpoints } from './fakeHttp';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressControl } from '@test/pressControl';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressControl } from '@test/support/pressControl';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { ResendCodeButton } from '../ResendCodeButton';
 

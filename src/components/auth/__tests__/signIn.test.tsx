@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakePlatform } from '@test/createFakePlatform';
 import { FAKE_EMAIL_CODE } from '@test/fakeApi/authEndpoints';
-import { pressControl } from '@test/pressControl';
-import { renderApp, renderSignedOutApp } from '@test/renderApp';
+import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp, renderSignedOutApp } from '@test/support/renderApp';
 
 jest.useFakeTimers();
 

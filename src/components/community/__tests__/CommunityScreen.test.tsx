@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { publishRoute } from '@test/communityBuilders';
-import { createTestContext, type TestContext } from '@test/createTestContext';
-import { getMapCamera, getSourceCoordinates, panMap } from '@test/fakeMap';
-import { buildFix } from '@test/fixBuilders';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import type { WriteOverrides } from '@test/routeBuilders';
-import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/trackBuilders';
+import { publishRoute } from '@test/builders/communityBuilders';
+import { buildFix } from '@test/builders/fixBuilders';
+import type { WriteOverrides } from '@test/builders/routeBuilders';
+import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { getMapCamera, getSourceCoordinates, panMap } from '@test/fakes/fakeMap';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 /** Beyond the search radius around `TRACK_ORIGIN`. */
 const DISTANT_EAST_M = 60_000;

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { publishRoute } from '@test/communityBuilders';
-import { createFakePlatform } from '@test/createFakePlatform';
-import { createTestContext } from '@test/createTestContext';
+import { publishRoute } from '@test/builders/communityBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
 import { FAKE_EMAIL_CODE } from '@test/fakeApi/authEndpoints';
-import { pressControl } from '@test/pressControl';
-import { receiveUrl } from '@test/receiveUrl';
-import { renderApp, renderSignedOutApp } from '@test/renderApp';
-import { buildCoordinate } from '@test/trackBuilders';
+import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { receiveUrl } from '@test/support/receiveUrl';
+import { renderApp, renderSignedOutApp } from '@test/support/renderApp';
 
 jest.useFakeTimers();
 

@@ -6,8 +6,8 @@ import { AreaChart } from 'react-native-chart-kit/v2';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { renderWithProviders } from '@test/renderWithProviders';
-import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { ElevationProfile } from '../ElevationProfile';
 import { BARE_CHART_PROPS, CHART_PADDING } from '../ProfileChart';

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
-import { createFakePlatform } from '@test/createFakePlatform';
-import { createTestContext } from '@test/createTestContext';
-import { buildGpx, buildGpxTrack, buildTimedGpxPoints } from '@test/gpxBuilders';
-import { pressControl } from '@test/pressControl';
-import { receiveUrl } from '@test/receiveUrl';
-import { renderApp, renderSignedOutApp } from '@test/renderApp';
+import { buildGpx, buildGpxTrack, buildTimedGpxPoints } from '@test/builders/gpxBuilders';
+import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { receiveUrl } from '@test/support/receiveUrl';
+import { renderApp, renderSignedOutApp } from '@test/support/renderApp';
 
 jest.useFakeTimers();
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
-import { dragMarker, panMap } from '@test/fakeMap';
 import {
   buildCoordinate,
   buildLoopTrack,
   buildStraightTrack,
   TRACK_ORIGIN,
-} from '@test/trackBuilders';
+} from '@test/builders/trackBuilders';
+import { dragMarker, panMap } from '@test/fakes/fakeMap';
 
 import { renderAsScreen } from './renderAsScreen';
 import { MapMarker } from '../MapMarker';

@@ -4,10 +4,10 @@ import { Dimensions } from 'react-native';
 
 import { computeBbox } from '@/lib/geo/bbox';
 import { projectToView } from '@/lib/map/camera';
-import { createTestContext } from '@test/createTestContext';
-import { getMapCamera, getSourceCoordinates, panMap, pressMap } from '@test/fakeMap';
-import { storeArea } from '@test/offlineAreaBuilders';
-import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/trackBuilders';
+import { storeArea } from '@test/builders/offlineAreaBuilders';
+import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { getMapCamera, getSourceCoordinates, panMap, pressMap } from '@test/fakes/fakeMap';
+import { createTestContext } from '@test/support/createTestContext';
 
 import { renderAsScreen } from './renderAsScreen';
 import { MapScreen } from '../MapScreen';

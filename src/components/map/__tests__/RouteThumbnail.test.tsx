@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import { Path } from 'react-native-svg';
 
 import { encodePolyline } from '@/lib/geo/polyline';
-import { createTestContext } from '@test/createTestContext';
-import { buildTileStyle } from '@test/mapBuilders';
-import { renderWithProviders } from '@test/renderWithProviders';
-import { buildLoopTrack } from '@test/trackBuilders';
+import { buildTileStyle } from '@test/builders/mapBuilders';
+import { buildLoopTrack } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { RouteThumbnail } from '../RouteThumbnail';
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { AppProviders } from '@/components/navigation/AppProviders';
-import { createTestContext, type TestContext } from '@test/createTestContext';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
 
 /** Renders `element` as the only screen of a signed-in app. */
 export async function renderAsScreen(element: ReactElement, context?: TestContext) {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createTestContext } from '@test/createTestContext';
+import { createTestContext } from '@test/support/createTestContext';
 
 import { renderAsScreen } from './renderAsScreen';
 import { MapScreen } from '../MapScreen';

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 import { CrashScreen } from '../CrashScreen';
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestContext, type TestContext } from '@test/createTestContext';
-import { buildArea, storeArea } from '@test/offlineAreaBuilders';
-import { renderApp } from '@test/renderApp';
-import { buildNewRoute, buildTrack } from '@test/routeBuilders';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildArea, storeArea } from '@test/builders/offlineAreaBuilders';
+import { buildNewRoute, buildTrack } from '@test/builders/routeBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
+import { renderApp } from '@test/support/renderApp';
 
 const DOWNLOAD_BUTTON = { name: 'Télécharger la carte' };
 

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { computeBbox } from '@/lib/geo/bbox';
 import type { OfflineArea } from '@/lib/offline/offlineArea';
-import { createTestContext } from '@test/createTestContext';
-import { buildArea } from '@test/offlineAreaBuilders';
-import { renderWithProviders } from '@test/renderWithProviders';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildArea } from '@test/builders/offlineAreaBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { OfflineBadge } from '../OfflineBadge';
 

@@ -3,11 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { computeBbox } from '@/lib/geo/bbox';
 import { POLL_INTERVAL_MS } from '@/lib/offline/areaDownloader';
 import type { OfflineArea } from '@/lib/offline/offlineArea';
-import { createTestContext } from '@test/createTestContext';
-import { getSourceCoordinates } from '@test/fakeMap';
-import { buildArea, storeArea } from '@test/offlineAreaBuilders';
-import { renderApp } from '@test/renderApp';
-import { buildNewRoute } from '@test/routeBuilders';
+import { buildArea, storeArea } from '@test/builders/offlineAreaBuilders';
+import { buildNewRoute } from '@test/builders/routeBuilders';
+import { getSourceCoordinates } from '@test/fakes/fakeMap';
+import { createTestContext } from '@test/support/createTestContext';
+import { renderApp } from '@test/support/renderApp';
 
 const runNextPoll = () => act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { createTestContext } from '@test/createTestContext';
-import { mockPhotoPicker } from '@test/mockPhotoPicker';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { mockPhotoPicker } from '@test/mocks/mockPhotoPicker';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 jest.mock('expo-image-picker');
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestContext } from '@test/createTestContext';
-import { pressControl } from '@test/pressControl';
-import { renderWithProviders } from '@test/renderWithProviders';
-import { TRACK_ORIGIN } from '@test/trackBuilders';
+import { TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { PlaceSearch } from '../PlaceSearch';
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
-import { dragMarker, getMapCamera, getSourceCoordinates } from '@test/fakeMap';
-import { buildFix } from '@test/fixBuilders';
-import { NORTH_EAST, NORTH_WEST, SOUTH_EAST, SOUTH_WEST } from '@test/planBuilders';
-import { pressControl } from '@test/pressControl';
-import { buildCoordinate } from '@test/trackBuilders';
+import { buildFix } from '@test/builders/fixBuilders';
+import { NORTH_EAST, NORTH_WEST, SOUTH_EAST, SOUTH_WEST } from '@test/builders/planBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
+import { dragMarker, getMapCamera, getSourceCoordinates } from '@test/fakes/fakeMap';
+import { pressControl } from '@test/support/pressControl';
 
 import { drawRoute, expectWaypointCount, flushRequests, openPlanner } from './plannerDriver';
 

@@ -3,11 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
 
 import type { Coordinate } from '@/lib/routes/types';
-import { createTestContext, type TestContext } from '@test/createTestContext';
-import { pressMap } from '@test/fakeMap';
-import { NORTH_EAST, NORTH_WEST, SOUTH_WEST } from '@test/planBuilders';
-import { renderApp } from '@test/renderApp';
-import { buildCoordinate } from '@test/trackBuilders';
+import { NORTH_EAST, NORTH_WEST, SOUTH_WEST } from '@test/builders/planBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
+import { pressMap } from '@test/fakes/fakeMap';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
+import { renderApp } from '@test/support/renderApp';
 
 export async function openPlanner({
   query = '',

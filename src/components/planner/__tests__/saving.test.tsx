@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { NewRoute } from '@/lib/routes/routeEdits';
-import { createTestContext } from '@test/createTestContext';
-import { NORTH_EAST, SOUTH_WEST } from '@test/planBuilders';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { buildNewRoute, buildTrack } from '@test/routeBuilders';
-import { buildWindingTrack } from '@test/trackBuilders';
+import { NORTH_EAST, SOUTH_WEST } from '@test/builders/planBuilders';
+import { buildNewRoute, buildTrack } from '@test/builders/routeBuilders';
+import { buildWindingTrack } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 import { drawRoute, expectWaypointCount, openPlanner } from './plannerDriver';
 

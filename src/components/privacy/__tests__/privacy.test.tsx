@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakePlatform } from '@test/createFakePlatform';
-import { pressControl } from '@test/pressControl';
-import { renderSignedOutApp } from '@test/renderApp';
+import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { pressControl } from '@test/support/pressControl';
+import { renderSignedOutApp } from '@test/support/renderApp';
 
 it('shows the configured contact before sign-in and offline', async () => {
   const platform = createFakePlatform();

@@ -1,11 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { darkColors } from '@/lib/theme/colors';
-import { createTestContext } from '@test/createTestContext';
-import { buildArea, storeArea } from '@test/offlineAreaBuilders';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { buildNewRoute } from '@test/routeBuilders';
+import { buildArea, storeArea } from '@test/builders/offlineAreaBuilders';
+import { buildNewRoute } from '@test/builders/routeBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 jest.useFakeTimers();
 

@@ -2,10 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { Visibility } from '@/lib/routes/types';
-import { createFakePlatform } from '@test/createFakePlatform';
-import { createTestContext } from '@test/createTestContext';
-import { pressControl } from '@test/pressControl';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { useRequireDisplayName } from '../useRequireDisplayName';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildFix } from '@test/fixBuilders';
-import { advanceClock, createRecordingContext } from '@test/outingActions';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { buildFix } from '@test/builders/fixBuilders';
+import { advanceClock, createRecordingContext } from '@test/support/outingActions';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 const openUrl = jest.spyOn(Linking, 'openURL');
 

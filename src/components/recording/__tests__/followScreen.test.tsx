@@ -3,13 +3,13 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { PositionMarker } from '@/components/map/PositionMarker';
 import type { Sport } from '@/lib/routes/types';
-import { getMapCamera, getSourceCoordinates, panMap } from '@test/fakeMap';
-import type { FixSequenceOptions } from '@test/fixBuilders';
-import { createRecordingContext, deliverFixes, getOuting } from '@test/outingActions';
-import { buildFollowedRoute } from '@test/outingBuilders';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { buildCoordinate } from '@test/trackBuilders';
+import type { FixSequenceOptions } from '@test/builders/fixBuilders';
+import { buildFollowedRoute } from '@test/builders/outingBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
+import { getMapCamera, getSourceCoordinates, panMap } from '@test/fakes/fakeMap';
+import { createRecordingContext, deliverFixes, getOuting } from '@test/support/outingActions';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestContext } from '@test/createTestContext';
-import { advanceClock, createRecordingContext, deliverFixes } from '@test/outingActions';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { createTestContext } from '@test/support/createTestContext';
+import { advanceClock, createRecordingContext, deliverFixes } from '@test/support/outingActions';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 async function createWalkedContext() {
   const context = await createRecordingContext();

@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { LocationAccess } from '@/platform/location';
-import { createTestContext } from '@test/createTestContext';
-import { buildFix } from '@test/fixBuilders';
-import { getOuting } from '@test/outingActions';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { buildNewRoute, buildTrack } from '@test/routeBuilders';
-import { buildCoordinate, buildStraightTrack } from '@test/trackBuilders';
+import { buildFix } from '@test/builders/fixBuilders';
+import { buildNewRoute, buildTrack } from '@test/builders/routeBuilders';
+import { buildCoordinate, buildStraightTrack } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { getOuting } from '@test/support/outingActions';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 async function renderStartTab({ access = 'granted' }: { access?: LocationAccess } = {}) {
   const context = await createTestContext();

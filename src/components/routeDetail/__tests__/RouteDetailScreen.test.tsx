@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schema } from '@/lib/api/schema';
-import { createTestContext } from '@test/createTestContext';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 jest.useFakeTimers();
 

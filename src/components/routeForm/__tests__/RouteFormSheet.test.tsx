@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createDeferred } from '@test/createDeferred';
-import { pressControl } from '@test/pressControl';
-import { renderWithProviders } from '@test/renderWithProviders';
-import { buildRouteRecord } from '@test/routeBuilders';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildRouteRecord } from '@test/builders/routeBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { createDeferred } from '@test/support/createDeferred';
+import { pressControl } from '@test/support/pressControl';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { RouteFormSheet } from '../RouteFormSheet';
 

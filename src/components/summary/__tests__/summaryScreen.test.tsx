@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import type { TestContext } from '@test/createTestContext';
-import { advanceClock, createRecordingContext, deliverFixes } from '@test/outingActions';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import type { TestContext } from '@test/support/createTestContext';
+import { advanceClock, createRecordingContext, deliverFixes } from '@test/support/outingActions';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 /** Two legs of 1.2 km in 601 s, around a pause of 10 minutes and 3 km. */
 async function createFinishedContext() {

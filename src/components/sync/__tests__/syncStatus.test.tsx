@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createTestContext } from '@test/createTestContext';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { buildNewRoute } from '@test/routeBuilders';
+import { buildNewRoute } from '@test/builders/routeBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { pressControl } from '@test/support/pressControl';
+import { renderApp } from '@test/support/renderApp';
 
 jest.useFakeTimers();
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { computeDistanceM } from '@/lib/geo/distance';
-import { createTestContext } from '@test/createTestContext';
-import { renderApp } from '@test/renderApp';
-import { buildNewRoute, buildTrack } from '@test/routeBuilders';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildNewRoute, buildTrack } from '@test/builders/routeBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { renderApp } from '@test/support/renderApp';
 
 jest.useFakeTimers();
 

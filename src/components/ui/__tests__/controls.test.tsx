@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildMeasure } from '@/lib/format/measure';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { Button } from '../Button';
 import { SegmentedControl } from '../SegmentedControl';

@@ -2,8 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { ApiError } from '@/lib/api/errors';
-import { pressControl } from '@test/pressControl';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressControl } from '@test/support/pressControl';
+import { renderWithProviders } from '@test/support/renderWithProviders';
 
 import { Button } from '../Button';
 import { ModalSheet } from '../ModalSheet';

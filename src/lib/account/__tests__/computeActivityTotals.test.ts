@@ -1,4 +1,4 @@
-import { buildRouteRecord } from '@test/routeBuilders';
+import { buildRouteRecord } from '@test/builders/routeBuilders';
 
 import { computeActivityTotals } from '../computeActivityTotals';
 

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestContext, type TestContext } from '@test/createTestContext';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
 
 import { fetchUser, patchUser } from '../accountApi';
 

@@ -1,4 +1,4 @@
-import { TRACK_ORIGIN } from '@test/trackBuilders';
+import { TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { buildSearchParams } from '../communityApi';
 import { EMPTY_SEARCH_FILTERS, type SearchFilters } from '../searchFilters';

@@ -1,6 +1,6 @@
 import { containsCoordinate } from '@/lib/geo/bbox';
-import { buildCommunityRoute } from '@test/communityBuilders';
-import { buildCoordinate, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildCommunityRoute } from '@test/builders/communityBuilders';
+import { buildCoordinate, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { computeOverviewBbox } from '../computeOverviewBbox';
 

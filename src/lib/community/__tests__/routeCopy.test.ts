@@ -1,6 +1,6 @@
-import { buildPublicRoute } from '@test/communityBuilders';
-import { buildRouteRecord, buildTrack } from '@test/routeBuilders';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildPublicRoute } from '@test/builders/communityBuilders';
+import { buildRouteRecord, buildTrack } from '@test/builders/routeBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { buildRouteCopy, findUnchangedCopy } from '../routeCopy';
 

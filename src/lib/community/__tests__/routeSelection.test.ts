@@ -1,4 +1,4 @@
-import { buildCommunityRoute } from '@test/communityBuilders';
+import { buildCommunityRoute } from '@test/builders/communityBuilders';
 
 import { applySelection } from '../routeSelection';
 

@@ -1,5 +1,5 @@
-import { createTestContext } from '@test/createTestContext';
-import { TRACK_ORIGIN } from '@test/trackBuilders';
+import { TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
 
 import type { SearchPlace } from '../searchPlace';
 

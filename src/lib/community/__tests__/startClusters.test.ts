@@ -1,5 +1,5 @@
 import type { Bbox } from '@/lib/routes/types';
-import { buildCommunityRoute } from '@test/communityBuilders';
+import { buildCommunityRoute } from '@test/builders/communityBuilders';
 
 import { indexStarts, isSingleTrailhead } from '../startClusters';
 

@@ -1,5 +1,5 @@
-import { createTestContext } from '@test/createTestContext';
-import { buildTrackFromElevations, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildTrackFromElevations, TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
 
 import { fillElevations } from '../fillElevations';
 

@@ -1,4 +1,4 @@
-import { buildStraightTrack, joinSegments, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildStraightTrack, joinSegments, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { buildElevationProfile, getSampleIndex } from '../elevationProfile';
 

@@ -1,4 +1,4 @@
-import { TRACK_ORIGIN } from '@test/trackBuilders';
+import { TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { computeBearingDeg, computeDestination } from '../bearing';
 import { computeDistanceM } from '../distance';

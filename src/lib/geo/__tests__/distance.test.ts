@@ -1,4 +1,4 @@
-import { buildTrackFromOffsets, joinSegments, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildTrackFromOffsets, joinSegments, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { computeCumulativeDistancesM, computeDistanceM, computeTrackDistanceM } from '../distance';
 

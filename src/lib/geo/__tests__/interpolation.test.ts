@@ -1,5 +1,5 @@
 import type { TrackPoint } from '@/lib/routes/types';
-import { buildTrackFromElevations, joinSegments } from '@test/trackBuilders';
+import { buildTrackFromElevations, joinSegments } from '@test/builders/trackBuilders';
 
 import { computeCumulativeDistancesM } from '../distance';
 import { getPointAtDistance } from '../interpolation';

@@ -1,4 +1,4 @@
-import { buildCoordinate, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildCoordinate, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { projectOnSegment } from '../projection';
 

@@ -4,7 +4,7 @@ import {
   buildStraightTrack,
   buildTrackFromElevations,
   joinSegments,
-} from '@test/trackBuilders';
+} from '@test/builders/trackBuilders';
 
 import { reverseTrack, splitIntoSegments } from '../segments';
 

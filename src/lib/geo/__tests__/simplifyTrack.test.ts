@@ -3,7 +3,7 @@ import {
   buildTrackFromOffsets,
   buildWindingTrack,
   joinSegments,
-} from '@test/trackBuilders';
+} from '@test/builders/trackBuilders';
 
 import { computeTrackDistanceM } from '../distance';
 import { simplifyTrack } from '../simplifyTrack';

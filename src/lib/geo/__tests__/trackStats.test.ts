@@ -1,4 +1,8 @@
-import { buildStraightTrack, buildTrackFromElevations, joinSegments } from '@test/trackBuilders';
+import {
+  buildStraightTrack,
+  buildTrackFromElevations,
+  joinSegments,
+} from '@test/builders/trackBuilders';
 
 import { computeTrackStats } from '../trackStats';
 

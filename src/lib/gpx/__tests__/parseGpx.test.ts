@@ -1,4 +1,9 @@
-import { buildGpx, buildGpxTrack, buildTimedGpxPoints, TWO_POINTS } from '@test/gpxBuilders';
+import {
+  buildGpx,
+  buildGpxTrack,
+  buildTimedGpxPoints,
+  TWO_POINTS,
+} from '@test/builders/gpxBuilders';
 
 import { parseGpx } from '../parseGpx';
 

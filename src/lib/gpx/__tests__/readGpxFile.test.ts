@@ -1,6 +1,6 @@
-import { buildGpx, buildGpxTrack, buildTimedGpxPoints } from '@test/gpxBuilders';
-import { InMemoryFiles } from '@test/InMemoryFiles';
-import { buildWindingTrack } from '@test/trackBuilders';
+import { buildGpx, buildGpxTrack, buildTimedGpxPoints } from '@test/builders/gpxBuilders';
+import { buildWindingTrack } from '@test/builders/trackBuilders';
+import { InMemoryFiles } from '@test/fakes/InMemoryFiles';
 
 import { readGpxFile } from '../readGpxFile';
 import { writeGpx } from '../writeGpx';

@@ -1,6 +1,6 @@
 import type { LocationFix } from '@/platform/location';
-import { buildFixSequence } from '@test/fixBuilders';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildFixSequence } from '@test/builders/fixBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { type Guidance, INITIAL_GUIDANCE, updateGuidance } from '../guidance';
 import { createRouteIndex } from '../routeIndex';

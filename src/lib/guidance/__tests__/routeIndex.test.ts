@@ -6,7 +6,7 @@ import {
   buildTrackFromOffsets,
   buildWindingTrack,
   joinSegments,
-} from '@test/trackBuilders';
+} from '@test/builders/trackBuilders';
 
 import { createRouteIndex } from '../routeIndex';
 

@@ -3,13 +3,13 @@ import { computeCumulativeDistancesM } from '@/lib/geo/distance';
 import { getPointAtDistance } from '@/lib/geo/interpolation';
 import { reverseTrack } from '@/lib/geo/segments';
 import type { Coordinate, TrackPoint } from '@/lib/routes/types';
-import { createGaussianNoise } from '@test/createGaussianNoise';
+import { createGaussianNoise } from '@test/builders/createGaussianNoise';
 import {
   buildCoordinate,
   buildLoopTrack,
   buildStraightTrack,
   buildTrackFromOffsets,
-} from '@test/trackBuilders';
+} from '@test/builders/trackBuilders';
 
 import { createRouteIndex } from '../routeIndex';
 import {

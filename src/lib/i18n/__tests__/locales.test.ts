@@ -1,4 +1,4 @@
-import { listLocaleEntries, type LocaleEntry } from '@test/localeEntries';
+import { listLocaleEntries, type LocaleEntry } from '@test/support/localeEntries';
 
 import { i18n } from '../i18n';
 import { en } from '../locales/en';

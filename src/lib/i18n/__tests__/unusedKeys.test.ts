@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import ts from 'typescript';
 
-import { listLocaleEntries, type LocaleEntry } from '@test/localeEntries';
+import { listLocaleEntries, type LocaleEntry } from '@test/support/localeEntries';
 
 import { fr } from '../locales/fr';
 

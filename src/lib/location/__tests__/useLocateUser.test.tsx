@@ -3,10 +3,10 @@ import type { PropsWithChildren } from 'react';
 
 import { ServicesContext } from '@/lib/services/context';
 import { createServices } from '@/lib/services/createServices';
-import { createDeferred } from '@test/createDeferred';
-import { createFakePlatform, TEST_CONFIG } from '@test/createFakePlatform';
-import type { FakeLocation } from '@test/FakeLocation';
-import { TRACK_ORIGIN } from '@test/trackBuilders';
+import { TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { createFakePlatform, TEST_CONFIG } from '@test/fakes/createFakePlatform';
+import type { FakeLocation } from '@test/fakes/FakeLocation';
+import { createDeferred } from '@test/support/createDeferred';
 
 import { useLocateUser } from '../useLocateUser';
 

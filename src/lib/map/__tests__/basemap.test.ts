@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '@test/createTestContext';
+import { createTestContext } from '@test/support/createTestContext';
 
 beforeEach(() => jest.useFakeTimers());
 

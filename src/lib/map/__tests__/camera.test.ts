@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { computeBbox } from '@/lib/geo/bbox';
 import { computeDistanceM } from '@/lib/geo/distance';
-import { buildCoordinate, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildCoordinate, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import {
   getCenteredCamera,

@@ -1,5 +1,5 @@
 import type { Bbox } from '@/lib/routes/types';
-import { TRACK_ORIGIN } from '@test/trackBuilders';
+import { TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { getFittedCamera, type MapFrame } from '../camera';
 import { createCameraController } from '../cameraController';

@@ -1,5 +1,5 @@
-import { createTestContext } from '@test/createTestContext';
-import { buildCoordinate, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildCoordinate, TRACK_ORIGIN } from '@test/builders/trackBuilders';
+import { createTestContext } from '@test/support/createTestContext';
 
 const CAMERA = { center: TRACK_ORIGIN, zoom: 13 };
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildTrackFromOffsets } from '@test/trackBuilders';
+import { buildTrackFromOffsets } from '@test/builders/trackBuilders';
 
 import { computeThumbnailLayout } from '../thumbnailLayout';
 

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { SimulatedDevice } from '@test/SimulatedDevice';
+import { SimulatedDevice } from '@test/simulation/SimulatedDevice';
 
 async function createRouteWithUploadedPhoto() {
   const device = new SimulatedDevice();

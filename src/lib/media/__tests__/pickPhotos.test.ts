@@ -1,4 +1,4 @@
-import { mockPhotoPicker } from '@test/mockPhotoPicker';
+import { mockPhotoPicker } from '@test/mocks/mockPhotoPicker';
 
 import { CameraPermissionError, pickPhotos } from '../pickPhotos';
 

@@ -1,7 +1,7 @@
 import { computeBbox } from '@/lib/geo/bbox';
 import { computeDistanceM } from '@/lib/geo/distance';
-import { buildArea, buildAreaRequest } from '@test/offlineAreaBuilders';
-import { buildCoordinate, TRACK_ORIGIN } from '@test/trackBuilders';
+import { buildArea, buildAreaRequest } from '@test/builders/offlineAreaBuilders';
+import { buildCoordinate, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 
 import { computeSurfaceM2, estimateArea, findDownloadRefusal, isStorageLow } from '../areaEstimate';
 

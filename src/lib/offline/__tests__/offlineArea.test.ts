@@ -1,4 +1,4 @@
-import { buildArea } from '@test/offlineAreaBuilders';
+import { buildArea } from '@test/builders/offlineAreaBuilders';
 
 import { findCoveringArea, getExpectedBytes } from '../offlineArea';
 

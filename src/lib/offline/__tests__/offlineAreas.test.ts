@@ -1,6 +1,6 @@
-import { createFakePlatform } from '@test/createFakePlatform';
-import { createTestContext } from '@test/createTestContext';
-import { buildArea, buildAreaRequest, storeArea } from '@test/offlineAreaBuilders';
+import { buildArea, buildAreaRequest, storeArea } from '@test/builders/offlineAreaBuilders';
+import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { createTestContext } from '@test/support/createTestContext';
 
 import { POLL_INTERVAL_MS, STALL_TIMEOUT_MS } from '../areaDownloader';
 

@@ -1,5 +1,5 @@
-import { buildPlan } from '@test/planBuilders';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildPlan } from '@test/builders/planBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { listAlpineSections } from '../alpineSections';
 

@@ -7,8 +7,8 @@ import {
   pickCoordinates,
   SNAP_OPTIONS,
   SOUTH_WEST,
-} from '@test/planBuilders';
-import { buildCoordinate } from '@test/trackBuilders';
+} from '@test/builders/planBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
 
 import { applySnapFailure, applySnapResult } from '../legResolution';
 import { isPlanClosed, type Plan } from '../plan';

@@ -5,9 +5,9 @@ import {
   NORTH_WEST,
   SOUTH_EAST,
   SOUTH_WEST,
-} from '@test/planBuilders';
-import { startFakePlanner } from '@test/startFakePlanner';
-import { buildStraightTrack } from '@test/trackBuilders';
+} from '@test/builders/planBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { startFakePlanner } from '@test/support/startFakePlanner';
 
 describe('startLegResolver', () => {
   it('snaps with the selected sport', async () => {

@@ -6,7 +6,7 @@ import {
   SNAP_OPTIONS,
   SOUTH_EAST,
   SOUTH_WEST,
-} from '@test/planBuilders';
+} from '@test/builders/planBuilders';
 
 import type { Plan } from '../plan';
 import { type Handle, joinLines, listDraggedLegs, selectVisibleHandles } from '../planDisplay';

@@ -8,8 +8,8 @@ import {
   SOUTH_EAST,
   SOUTH_WEST,
   STRAIGHT_OPTIONS,
-} from '@test/planBuilders';
-import { buildCoordinate } from '@test/trackBuilders';
+} from '@test/builders/planBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
 
 import { applyEdit, type PlanEdit } from '../planEdits';
 import { summarizePlan } from '../planSummary';

@@ -1,12 +1,12 @@
 import { computeTrackStats } from '@/lib/geo/trackStats';
-import { buildSnappedPlan, SOUTH_EAST, STRAIGHT_OPTIONS } from '@test/planBuilders';
-import { buildTrack } from '@test/routeBuilders';
+import { buildSnappedPlan, SOUTH_EAST, STRAIGHT_OPTIONS } from '@test/builders/planBuilders';
+import { buildTrack } from '@test/builders/routeBuilders';
 import {
   addTimestamps,
   buildStraightTrack,
   buildWindingTrack,
   joinSegments,
-} from '@test/trackBuilders';
+} from '@test/builders/trackBuilders';
 
 import { applyEdit } from '../planEdits';
 import { summarizePlan } from '../planSummary';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { pickCoordinates } from '@test/planBuilders';
-import { startFakePlanner } from '@test/startFakePlanner';
-import { buildCoordinate } from '@test/trackBuilders';
+import { pickCoordinates } from '@test/builders/planBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
+import { startFakePlanner } from '@test/support/startFakePlanner';
 
 import type { PlanEdit } from '../planEdits';
 

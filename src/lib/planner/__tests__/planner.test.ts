@@ -1,6 +1,6 @@
-import { buildDraft, buildPlan, SOUTH_EAST } from '@test/planBuilders';
-import { buildTrack } from '@test/routeBuilders';
-import { buildWindingTrack } from '@test/trackBuilders';
+import { buildDraft, buildPlan, SOUTH_EAST } from '@test/builders/planBuilders';
+import { buildTrack } from '@test/builders/routeBuilders';
+import { buildWindingTrack } from '@test/builders/trackBuilders';
 
 import { createPlanner } from '../planner';
 import { convertTrackToPlan } from '../planTrack';

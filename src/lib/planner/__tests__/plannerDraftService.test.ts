@@ -9,8 +9,8 @@ import {
   NORTH_WEST,
   SNAP_OPTIONS,
   SOUTH_WEST,
-} from '@test/planBuilders';
-import { DiskWriteError, SimulatedDisk } from '@test/SimulatedDisk';
+} from '@test/builders/planBuilders';
+import { DiskWriteError, SimulatedDisk } from '@test/simulation/SimulatedDisk';
 
 import { startDraftAutosave } from '../draftAutosave';
 import { createPlanner } from '../planner';

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { createTestContext } from '@test/createTestContext';
+import { createTestContext } from '@test/support/createTestContext';
 
 import { requestBackgroundPermissions } from '../backgroundPermissions';
 

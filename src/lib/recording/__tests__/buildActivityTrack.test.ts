@@ -1,6 +1,6 @@
 import { MAX_POINT_COUNT } from '@/lib/routes/limits';
-import { buildFix, buildFixSequence } from '@test/fixBuilders';
-import { buildOuting } from '@test/outingBuilders';
+import { buildFix, buildFixSequence } from '@test/builders/fixBuilders';
+import { buildOuting } from '@test/builders/outingBuilders';
 
 import { buildActivityTrack } from '../buildActivityTrack';
 import { getLastPoint } from '../recordedTrack';

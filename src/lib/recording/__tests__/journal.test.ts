@@ -1,5 +1,5 @@
-import { buildFixSequence } from '@test/fixBuilders';
-import { buildOuting } from '@test/outingBuilders';
+import { buildFixSequence } from '@test/builders/fixBuilders';
+import { buildOuting } from '@test/builders/outingBuilders';
 
 import { type JournalEntry, parseJournal, serializeJournalEntry } from '../journal';
 

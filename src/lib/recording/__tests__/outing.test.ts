@@ -1,9 +1,9 @@
 import { computeTrackStats } from '@/lib/geo/trackStats';
 import type { LocationFix } from '@/platform/location';
-import { createGaussianNoise } from '@test/createGaussianNoise';
-import { buildFix, buildFixSequence } from '@test/fixBuilders';
-import { buildOuting } from '@test/outingBuilders';
-import { buildCoordinate } from '@test/trackBuilders';
+import { createGaussianNoise } from '@test/builders/createGaussianNoise';
+import { buildFix, buildFixSequence } from '@test/builders/fixBuilders';
+import { buildOuting } from '@test/builders/outingBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
 
 import { applyFixes, deactivateOuting, type Outing } from '../outing';
 import { listPoints } from '../recordedTrack';

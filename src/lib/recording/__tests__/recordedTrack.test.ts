@@ -1,4 +1,4 @@
-import { buildWindingTrack } from '@test/trackBuilders';
+import { buildWindingTrack } from '@test/builders/trackBuilders';
 
 import { appendPoint, EMPTY_TRACK, listPoints } from '../recordedTrack';
 import type { RecordedPoint } from '../sampling';

@@ -1,6 +1,6 @@
-import { buildFixSequence } from '@test/fixBuilders';
-import { createRecordingContext, deliverFixes, getOuting } from '@test/outingActions';
-import { buildFollowedRoute } from '@test/outingBuilders';
+import { buildFixSequence } from '@test/builders/fixBuilders';
+import { buildFollowedRoute } from '@test/builders/outingBuilders';
+import { createRecordingContext, deliverFixes, getOuting } from '@test/support/outingActions';
 
 async function createOnRouteContext() {
   const context = await createRecordingContext({ route: buildFollowedRoute() });

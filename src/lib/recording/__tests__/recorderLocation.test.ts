@@ -1,6 +1,6 @@
-import { createTestContext } from '@test/createTestContext';
-import { createRecordingContext, deliverFixes, getOuting } from '@test/outingActions';
-import { buildFollowedRoute } from '@test/outingBuilders';
+import { buildFollowedRoute } from '@test/builders/outingBuilders';
+import { createTestContext } from '@test/support/createTestContext';
+import { createRecordingContext, deliverFixes, getOuting } from '@test/support/outingActions';
 
 import { getElapsedS } from '../recording';
 

@@ -1,9 +1,14 @@
 import { getProgressM } from '@/lib/guidance/routeProgress';
-import { createTestContext, type TestContext } from '@test/createTestContext';
-import { buildFixSequence } from '@test/fixBuilders';
-import { advanceClock, createRecordingContext, deliverFixes, getOuting } from '@test/outingActions';
-import { buildFollowedRoute } from '@test/outingBuilders';
-import { buildTrackFromOffsets } from '@test/trackBuilders';
+import { buildFixSequence } from '@test/builders/fixBuilders';
+import { buildFollowedRoute } from '@test/builders/outingBuilders';
+import { buildTrackFromOffsets } from '@test/builders/trackBuilders';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
+import {
+  advanceClock,
+  createRecordingContext,
+  deliverFixes,
+  getOuting,
+} from '@test/support/outingActions';
 
 import { getElapsedS } from '../recording';
 

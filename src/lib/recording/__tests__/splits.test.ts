@@ -1,4 +1,4 @@
-import { buildCoordinate } from '@test/trackBuilders';
+import { buildCoordinate } from '@test/builders/trackBuilders';
 
 import type { RecordedPoint } from '../sampling';
 import { computeSplits } from '../splits';

@@ -1,4 +1,4 @@
-import { buildRouteRecord } from '@test/routeBuilders';
+import { buildRouteRecord } from '@test/builders/routeBuilders';
 
 import { EMPTY_ROUTE_FILTER, filterRoutes, type RouteFilter } from '../filterRoutes';
 

@@ -1,13 +1,13 @@
 import { decodePolyline } from '@/lib/geo/polyline';
-import { buildTrack } from '@test/routeBuilders';
-import { createSyncedDevices, SimulatedDevice } from '@test/SimulatedDevice';
-import { DiskWriteError } from '@test/SimulatedDisk';
+import { buildTrack } from '@test/builders/routeBuilders';
 import {
   addTimestamps,
   buildLoopTrack,
   buildStraightTrack,
   buildWindingTrack,
-} from '@test/trackBuilders';
+} from '@test/builders/trackBuilders';
+import { createSyncedDevices, SimulatedDevice } from '@test/simulation/SimulatedDevice';
+import { DiskWriteError } from '@test/simulation/SimulatedDisk';
 
 import { RouteNotFoundError } from '../routeRecord';
 

@@ -1,4 +1,4 @@
-import { buildLoopTrack, buildStraightTrack } from '@test/trackBuilders';
+import { buildLoopTrack, buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { getTrackShape } from '../trackShape';
 

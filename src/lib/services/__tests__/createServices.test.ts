@@ -1,7 +1,7 @@
-import { createFakePlatform, TEST_CONFIG } from '@test/createFakePlatform';
-import { createTestContext, type TestContext } from '@test/createTestContext';
+import { buildNewRoute } from '@test/builders/routeBuilders';
 import type { RequestFailure } from '@test/fakeApi/createFakeApi';
-import { buildNewRoute } from '@test/routeBuilders';
+import { createFakePlatform, TEST_CONFIG } from '@test/fakes/createFakePlatform';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
 
 import { createServices } from '../createServices';
 

@@ -1,8 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { buildTrack } from '@test/routeBuilders';
-import { createSyncedDevices, type SimulatedDevice, syncInOrder } from '@test/SimulatedDevice';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildTrack } from '@test/builders/routeBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import {
+  createSyncedDevices,
+  type SimulatedDevice,
+  syncInOrder,
+} from '@test/simulation/SimulatedDevice';
 
 const LONGER_TRACK = buildTrack(buildStraightTrack({ distanceM: 3000 }));
 

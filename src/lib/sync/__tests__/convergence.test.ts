@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import type { SimulatedDevice } from '@test/SimulatedDevice';
-import { type Operation, OPERATION_TYPES, SyncSimulation } from '@test/SyncSimulation';
+import type { SimulatedDevice } from '@test/simulation/SimulatedDevice';
+import { type Operation, OPERATION_TYPES, SyncSimulation } from '@test/simulation/SyncSimulation';
 
 import { buildRouteWrite } from '../routeWrite';
 

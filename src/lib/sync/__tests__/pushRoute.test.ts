@@ -1,6 +1,6 @@
-import { buildTrack } from '@test/routeBuilders';
-import { createSyncedDevices, SimulatedDevice } from '@test/SimulatedDevice';
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildTrack } from '@test/builders/routeBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { createSyncedDevices, SimulatedDevice } from '@test/simulation/SimulatedDevice';
 
 const TRACK_WITHOUT_ELEVATIONS = buildTrack(buildStraightTrack({ climbM: null }));
 

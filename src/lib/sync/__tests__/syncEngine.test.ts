@@ -1,5 +1,9 @@
 import { reportError } from '@/lib/errors/reportError';
-import { createSyncedDevices, SimulatedDevice, syncInOrder } from '@test/SimulatedDevice';
+import {
+  createSyncedDevices,
+  SimulatedDevice,
+  syncInOrder,
+} from '@test/simulation/SimulatedDevice';
 
 jest.mock('@/lib/errors/reportError');
 

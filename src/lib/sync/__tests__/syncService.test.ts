@@ -1,6 +1,6 @@
-import { createFakePlatform } from '@test/createFakePlatform';
-import { createTestContext, type TestContext } from '@test/createTestContext';
-import { buildNewRoute } from '@test/routeBuilders';
+import { buildNewRoute } from '@test/builders/routeBuilders';
+import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const countPulls = ({ fakeApi }: TestContext) => fakeApi.listRequests('GET /routes').length;

@@ -1,4 +1,4 @@
-import { buildStraightTrack } from '@test/trackBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
 
 import { buildFlight } from '../flight';
 

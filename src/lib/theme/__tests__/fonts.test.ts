@@ -5,7 +5,7 @@ import { parse, type Font } from 'opentype.js';
 import { createFormatter } from '@/lib/format/createFormatter';
 import { en } from '@/lib/i18n/locales/en';
 import { fr } from '@/lib/i18n/locales/fr';
-import { listLocaleEntries } from '@test/localeEntries';
+import { listLocaleEntries } from '@test/support/localeEntries';
 
 import { fontFamilies } from '../tokens';
 

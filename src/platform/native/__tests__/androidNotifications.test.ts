@@ -4,7 +4,7 @@ import {
   notificationChannelModule,
   notificationPermissionsModule,
   notificationSchedulerModule,
-} from '@test/mockOutingModules';
+} from '@test/mocks/mockOutingModules';
 
 import { createNativeNotifications } from '../createNativeNotifications';
 

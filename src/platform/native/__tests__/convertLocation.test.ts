@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { buildFix } from '@test/fixBuilders';
-import { buildNativeLocation } from '@test/mockOutingModules';
+import { buildFix } from '@test/builders/fixBuilders';
+import { buildNativeLocation } from '@test/mocks/mockOutingModules';
 
 import { convertLocation } from '../convertLocation';
 

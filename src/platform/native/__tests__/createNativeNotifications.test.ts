@@ -3,7 +3,7 @@ import {
   notificationPermissionsModule,
   notificationPresenterModule,
   notificationSchedulerModule,
-} from '@test/mockOutingModules';
+} from '@test/mocks/mockOutingModules';
 
 import { createNativeNotifications } from '../createNativeNotifications';
 

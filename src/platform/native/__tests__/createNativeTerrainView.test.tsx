@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 
 import type { TerrainPose, TerrainScene } from '@/platform/terrain';
-import { runTerrainPage } from '@test/runTerrainPage';
+import { runTerrainPage } from '@test/support/runTerrainPage';
 
 import { createNativeTerrainView } from '../createNativeTerrainView';
 import { buildPoseScript, buildTerrainPage } from '../terrainPage';

@@ -1,15 +1,15 @@
 import { createFixBatchHandler } from '@/lib/recording/createFixBatchHandler';
 import { createServices } from '@/lib/services/createServices';
-import { type FakePlatform, TEST_CONFIG } from '@test/createFakePlatform';
-import { createTestContext } from '@test/createTestContext';
-import { buildFixSequence } from '@test/fixBuilders';
+import { buildFixSequence } from '@test/builders/fixBuilders';
+import { buildFollowedRoute } from '@test/builders/outingBuilders';
+import { type FakePlatform, TEST_CONFIG } from '@test/fakes/createFakePlatform';
 import {
   locationTasks,
   notificationSchedulerModule,
   runLocationTasks,
-} from '@test/mockOutingModules';
-import { advanceClock, createRecordingContext, getOuting } from '@test/outingActions';
-import { buildFollowedRoute } from '@test/outingBuilders';
+} from '@test/mocks/mockOutingModules';
+import { createTestContext } from '@test/support/createTestContext';
+import { advanceClock, createRecordingContext, getOuting } from '@test/support/outingActions';
 
 import { createNativeNotifications } from '../createNativeNotifications';
 import { defineLocationTask } from '../defineLocationTask';

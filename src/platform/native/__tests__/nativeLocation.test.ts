@@ -1,5 +1,5 @@
-import { buildFix } from '@test/fixBuilders';
-import { buildNativeLocation, locationModule, locationTasks } from '@test/mockOutingModules';
+import { buildFix } from '@test/builders/fixBuilders';
+import { buildNativeLocation, locationModule, locationTasks } from '@test/mocks/mockOutingModules';
 
 import { nativeLocation } from '../nativeLocation';
 

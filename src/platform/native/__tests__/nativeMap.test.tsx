@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import * as ReactNative from 'react-native';
 
-import { mapLibreModules } from '@test/mockMapLibreModules';
+import { mapLibreModules } from '@test/mocks/mockMapLibreModules';
 
 import type { GeoJsonSourceProps, MapViewHandle, MapViewProps } from '../../map';
 import { nativeMap } from '../nativeMap';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { mapLibreModules } from '@test/mockMapLibreModules';
+import { mapLibreModules } from '@test/mocks/mockMapLibreModules';
 
 import type { OfflinePackDefinition } from '../../offlinePacks';
 import { nativeOfflinePacks } from '../nativeOfflinePacks';

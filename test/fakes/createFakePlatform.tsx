@@ -3,9 +3,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { AppConfig } from '@/platform/config';
 import type { Platform } from '@/platform/platform';
+import { createFakeApi } from '@test/fakeApi/createFakeApi';
 
 import { createFakeTerrain } from './createFakeTerrain';
-import { createFakeApi } from './fakeApi/createFakeApi';
 import {
   FakeAppLifecycle,
   FakeBackButton,

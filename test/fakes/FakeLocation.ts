@@ -4,8 +4,7 @@ import type {
   LocationFix,
   LocationSubscription,
 } from '@/platform/location';
-
-import { buildFix } from './fixBuilders';
+import { buildFix } from '@test/builders/fixBuilders';
 
 export class FakeLocation implements LocationAdapter {
   access: LocationAccess = 'granted';

@@ -1,9 +1,9 @@
 import type { Recorder } from '@/lib/recording/createRecorder';
 import type { FollowedRoute, Outing } from '@/lib/recording/outing';
 import type { Sport } from '@/lib/routes/types';
+import { buildFixSequence, type FixSequenceOptions } from '@test/builders/fixBuilders';
 
 import { createTestContext, type TestContext } from './createTestContext';
-import { buildFixSequence, type FixSequenceOptions } from './fixBuilders';
 
 /** Freezes `Date.now()` at `durationS` past its current value. Timers are unaffected. */
 export function advanceClock(durationS: number): void {

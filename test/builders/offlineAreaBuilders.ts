@@ -7,8 +7,8 @@ import { createAreaRepository } from '@/lib/offline/areaRepository';
 import type { DownloadState, OfflineArea } from '@/lib/offline/offlineArea';
 import type { AreaRequest } from '@/lib/offline/offlineAreas';
 import { createUserPacks } from '@/lib/offline/userPacks';
+import type { TestContext } from '@test/support/createTestContext';
 
-import type { TestContext } from './createTestContext';
 import { AVERAGE_TILE_BYTES } from './mapBuilders';
 import { buildCoordinate, buildStraightTrack } from './trackBuilders';
 

@@ -1,6 +1,5 @@
 import { createServices } from '@/lib/services/createServices';
-
-import { createFakePlatform, TEST_CONFIG } from './createFakePlatform';
+import { createFakePlatform, TEST_CONFIG } from '@test/fakes/createFakePlatform';
 
 export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
 

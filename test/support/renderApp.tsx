@@ -7,11 +7,11 @@ import { ExpoRoot } from 'expo-router';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { i18n } from '@/lib/i18n/i18n';
 import { createServices, type Services } from '@/lib/services/createServices';
+import { createFakePlatform, TEST_CONFIG } from '@test/fakes/createFakePlatform';
 
-import { createFakePlatform, TEST_CONFIG } from './createFakePlatform';
 import { createTestContext, type TestContext } from './createTestContext';
 
-const APP_DIRECTORY = path.resolve(__dirname, '../src/app');
+const APP_DIRECTORY = path.resolve(__dirname, '../../src/app');
 
 /** The equivalent of Metro's `require.context('./app')`. */
 const routeContext = Object.assign(

@@ -1,5 +1,5 @@
-import { InMemoryFiles } from './InMemoryFiles';
-import { InMemoryKeyValueStorage } from './InMemoryKeyValueStorage';
+import { InMemoryFiles } from '@test/fakes/InMemoryFiles';
+import { InMemoryKeyValueStorage } from '@test/fakes/InMemoryKeyValueStorage';
 
 /** In-memory storage that fails once `remainingWriteCount` is spent, like a full disk or a killed app. */
 export class SimulatedDisk {

@@ -3,12 +3,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { RouteUpdate } from '@/lib/routes/routeEdits';
 import type { RouteRecord } from '@/lib/routes/routeRecord';
 import { VISIBILITIES } from '@/lib/routes/types';
+import { buildTrack } from '@test/builders/routeBuilders';
+import { buildStraightTrack } from '@test/builders/trackBuilders';
+import { createFakeServer } from '@test/fakeApi/createFakeServer';
 
-import { createFakeServer } from './fakeApi/createFakeServer';
-import { buildTrack } from './routeBuilders';
 import { SimulatedDevice, syncInOrder } from './SimulatedDevice';
 import { DiskWriteError } from './SimulatedDisk';
-import { buildStraightTrack } from './trackBuilders';
 
 export const OPERATION_TYPES = [
   'create',

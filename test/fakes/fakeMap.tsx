@@ -14,8 +14,7 @@ import type {
   MapViewProps,
   TileAuthorization,
 } from '@/platform/map';
-
-import { listGeometryCoordinates } from './listGeometryCoordinates';
+import { listGeometryCoordinates } from '@test/support/listGeometryCoordinates';
 
 interface FakeMap extends MapAdapter {
   getTileAuthorization(): TileAuthorization | null;

@@ -6,8 +6,7 @@ import { ApiError, type ApiErrorCode } from '@/lib/api/errors';
 import { startLegResolver } from '@/lib/planner/legResolver';
 import { createPlanner } from '@/lib/planner/planner';
 import type { Coordinate, Sport, TrackPoint } from '@/lib/routes/types';
-
-import { buildDraft } from './planBuilders';
+import { buildDraft } from '@test/builders/planBuilders';
 
 interface PendingRequest {
   type: 'snap' | 'elevations';

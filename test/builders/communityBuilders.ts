@@ -4,8 +4,8 @@ import type { CommunityRoute } from '@/lib/community/communityApi';
 import type { PublicRoute } from '@/lib/community/usePublicRoute';
 import { summarizeTrack } from '@/lib/routes/summarizeTrack';
 import type { TrackPoint } from '@/lib/routes/types';
+import type { FakeServer } from '@test/fakeApi/createFakeServer';
 
-import type { FakeServer } from './fakeApi/createFakeServer';
 import type { WriteOverrides } from './routeBuilders';
 import { buildCoordinate, buildStraightTrack } from './trackBuilders';
 

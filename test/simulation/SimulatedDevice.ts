@@ -8,11 +8,11 @@ import { createRouteLibrary, type RouteLibrary } from '@/lib/routes/routeLibrary
 import { RouteNotFoundError, type RouteRecord } from '@/lib/routes/routeRecord';
 import { createUserStorage, type UserStorage } from '@/lib/storage/userStorage';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/syncEngine';
+import { buildNewRoute } from '@test/builders/routeBuilders';
+import { createFakeApi, type FakeApi } from '@test/fakeApi/createFakeApi';
+import { createFakeServer, type FakeServer } from '@test/fakeApi/createFakeServer';
+import { fakeUploader } from '@test/fakes/fakeDevice';
 
-import { createFakeApi, type FakeApi } from './fakeApi/createFakeApi';
-import { createFakeServer, type FakeServer } from './fakeApi/createFakeServer';
-import { fakeUploader } from './fakeDevice';
-import { buildNewRoute } from './routeBuilders';
 import { SimulatedDisk } from './SimulatedDisk';
 
 /** Shared by all devices, and advanced by each reading, so that no two edits tie. */
