@@ -6,6 +6,8 @@ import { advanceClock, createRecordingContext } from '@test/support/outingAction
 import { pressControl } from '@test/support/pressControl';
 import { renderApp } from '@test/support/renderApp';
 
+jest.useFakeTimers();
+
 const openUrl = jest.spyOn(Linking, 'openURL');
 
 async function renderOfflineSosSheet({ hasFix = true } = {}) {
