@@ -6,7 +6,16 @@ import { createNumberFormatter } from './createNumberFormatter';
 import { createTimeFormatter } from './createTimeFormatter';
 import { UNIT_SYSTEMS, type Units } from './units';
 
-const DIRECTIONS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'] as const;
+const DIRECTIONS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+] as const;
 const DIRECTION_SECTOR_DEG = 360 / DIRECTIONS.length;
 
 export function createFormatter(language: Language, units: Units) {

@@ -56,7 +56,10 @@ export function createMeasureFormatter(t: TFunction<'format'>, units: Units) {
   /** "18,4 km/h". */
   function formatSpeed(speedMps: number | null): Measure {
     if (speedMps === null || !Number.isFinite(speedMps)) return MISSING_MEASURE;
-    return buildMeasure(formatNumber((speedMps * secondsInHour) / distance.lengthM, 1), speedSymbol);
+    return buildMeasure(
+      formatNumber((speedMps * secondsInHour) / distance.lengthM, 1),
+      speedSymbol,
+    );
   }
 
   /** "320 Ko", "24 Mo", "14,2 Go". */

@@ -67,7 +67,8 @@ export function createTimeFormatter(t: TFunction<'format'>, language: Language) 
     const dayCount = differenceInCalendarDays(now, date);
     if (minuteCount < 1) return t('relative.now');
     if (minuteCount < minutesInHour) return t('relative.minutes', { count: minuteCount });
-    if (dayCount === 0) return t('relative.hours', { count: Math.floor(minuteCount / minutesInHour) });
+    if (dayCount === 0)
+      return t('relative.hours', { count: Math.floor(minuteCount / minutesInHour) });
     if (dayCount === 1) return t('relative.yesterday');
     if (dayCount < daysInWeek) return t('relative.days', { count: dayCount });
     return t('relative.date', { date: formatShortDate(date, now) });

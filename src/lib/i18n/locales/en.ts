@@ -20,4 +20,25 @@ import { sync } from './en/sync';
 import { terrain } from './en/terrain';
 import type { fr } from './fr';
 
-export const en: typeof fr = { auth, common, community, errors, format, gpx, map, offline, photos, places, planner, privacy, profile, recording, routeForm, routes, sharing, summary, sync, terrain };
+export const en: typeof fr = {
+  auth,
+  common,
+  community,
+  errors,
+  format,
+  gpx,
+  map,
+  offline,
+  photos,
+  places,
+  planner,
+  privacy,
+  profile,
+  recording,
+  routeForm,
+  routes,
+  sharing,
+  summary,
+  sync,
+  terrain,
+};

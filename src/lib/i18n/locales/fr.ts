@@ -19,4 +19,25 @@ import { summary } from './fr/summary';
 import { sync } from './fr/sync';
 import { terrain } from './fr/terrain';
 
-export const fr = { auth, common, community, errors, format, gpx, map, offline, photos, places, planner, privacy, profile, recording, routeForm, routes, sharing, summary, sync, terrain };
+export const fr = {
+  auth,
+  common,
+  community,
+  errors,
+  format,
+  gpx,
+  map,
+  offline,
+  photos,
+  places,
+  planner,
+  privacy,
+  profile,
+  recording,
+  routeForm,
+  routes,
+  sharing,
+  summary,
+  sync,
+  terrain,
+};
