@@ -67,7 +67,7 @@ def _complete_operation(operation: JsonObject) -> None:
 
 
 def _declare_uuid_parameters(operation: JsonObject) -> None:
-    """APIFlask describes Flask's `uuid` converter as any string."""
+    """APIFlask describes Flask's `uuid` converter as a plain string."""
     for parameter in operation["parameters"]:
         if parameter["in"] == "path" and parameter["name"].endswith("_id"):
             parameter["schema"]["format"] = "uuid"

@@ -4,7 +4,7 @@ export const auth: typeof french = {
   tagline: 'Plan it. Go. Even with no signal.',
   email: {
     label: 'Your email address',
-    invalid: 'Enter a full address, like camille@example.com.',
+    invalid: 'Enter a full address, with its @ and its domain.',
     submit: 'Get a code',
   },
   providers: { apple: 'Apple', google: 'Google' },
