@@ -6,7 +6,7 @@ import type { Bbox } from '@/lib/routes/types';
 import { getExpectedBytes, type OfflineArea } from './offlineArea';
 
 export const AREA_BUFFER_M = 1000;
-export const MAX_AREA_TILE_COUNT = 30_000;
+const MAX_AREA_TILE_COUNT = 30_000;
 export const MAX_TOTAL_BYTES = 2e9;
 export const LOW_STORAGE_BYTES = 200e6;
 const MIN_AREA_TILE_ZOOM = 10;
