@@ -36,9 +36,9 @@ Lacet is running.
 `);
 }
 
+// Only a warning: Poetry installs into the active virtual environment when there is one.
 if (!existsSync('server/.venv')) {
-  console.error("The server's packages are missing: run `poetry -C server install`.");
-  process.exit(1);
+  console.warn('server/.venv is missing. If the next step fails, run `poetry -C server install`.');
 }
 if (existsSync('.env')) process.loadEnvFile('.env');
 runCommand(PREPARE_COMMAND);
