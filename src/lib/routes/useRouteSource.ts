@@ -9,7 +9,8 @@ import {
 } from '@/lib/community/usePublicRoute';
 import { useUserServices } from '@/lib/services/context';
 
-import { RouteNotFoundError, type RouteRecord, type RouteTrack } from './routeRecord';
+import type { RouteRecord, RouteTrack } from './routeRecord';
+import { useRoute } from './useRoute';
 
 export type RouteSourceParams = PublicRouteParams & { routeId?: string };
 
@@ -23,10 +24,11 @@ export type RouteSource =
 /** Loads the route that a screen's parameters name. An own route stays as it was when opened. */
 export function useRouteSource({ routeId, ...publicParams }: RouteSourceParams): RouteSource {
   const { routes } = useUserServices();
+  const storedRoute = useRoute(routeId);
   const publicQuery = usePublicRoute(publicParams);
   const ownQuery = useQuery({
     queryKey: ['routeSnapshot', routeId],
-    queryFn: routeId ? () => routes.loadRoute(routeId) : skipToken,
+    queryFn: storedRoute ? () => routes.loadRoute(storedRoute.id) : skipToken,
     ...READ_ONCE_QUERY_OPTIONS,
   });
 
@@ -35,12 +37,9 @@ export function useRouteSource({ routeId, ...publicParams }: RouteSourceParams):
   if (publicQuery.data)
     return { status: 'public', route: publicQuery.data, track: publicQuery.data };
 
-  const { error, isFetching, refetch } = routeId ? ownQuery : publicQuery;
-  if (isFetching) return { status: 'loading' };
+  const query = routeId ? ownQuery : publicQuery;
+  const error = routeId && !storedRoute ? new ApiError('route_not_available') : query.error;
+  if (query.isFetching) return { status: 'loading' };
   if (!error) return { status: 'none' };
-  return {
-    status: 'failed',
-    error: error instanceof RouteNotFoundError ? new ApiError('route_not_available') : error,
-    retry: () => void refetch(),
-  };
+  return { status: 'failed', error, retry: () => void query.refetch() };
 }

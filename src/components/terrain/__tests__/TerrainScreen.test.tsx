@@ -57,6 +57,18 @@ describe('3D view', () => {
     expect(await screen.findByText('La 3D nécessite une connexion')).toBeOnTheScreen();
   });
 
+  it('shows a route that arrives after the screen opens', async () => {
+    const context = await createTestContext();
+    const route = context.fakeApi.server.addRoute(context.userId, {});
+    const pull = context.fakeApi.holdNextResponse('GET /routes');
+    await renderApp({ context, url: `/terrain?routeId=${route.id}` });
+    await screen.findByRole('heading', { name: 'Parcours indisponible' });
+
+    pull.release();
+
+    expect(await screen.findByText('Chargement du relief…')).toBeOnTheScreen();
+  });
+
   it('says that a route is no longer available', async () => {
     await renderApp({ url: '/terrain?shareToken=revoked' });
 
