@@ -14,6 +14,7 @@ import {
 } from './support/map';
 import { drawRoute, expectWaypointCount, getCenter, LAKE_LOOP } from './support/planner';
 import { createRoute } from './support/routes';
+import { renameRoute } from './support/sync';
 
 const SWIPE_STEP_COUNT = 4;
 
@@ -72,6 +73,17 @@ test('a thumbnail keeps its tiles after a restart with no network', async ({ pag
   await page.reload();
 
   await expect(tileImages.first()).toBeVisible();
+});
+
+test('a thumbnail keeps its tiles after its route is renamed', async ({ page, account }) => {
+  const route = await createRoute(account);
+  await openApp(page, account);
+  const tileImage = page.locator('img[src^="blob:"]').first();
+  await expect(tileImage).toBeVisible();
+
+  await renameRoute(page, route.name, 'Lac Noir');
+
+  await expect(tileImage).toHaveCSS('opacity', '1');
 });
 
 test('a map explains a tile outage, and draws its tiles afterwards', async ({ page, account }) => {

@@ -11,7 +11,7 @@ import { buildTileUrl, type Tile } from '@/lib/map/tiles';
 import { useIsOnline } from '@/lib/network/useIsOnline';
 import { useUserServices } from '@/lib/services/context';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { durationsMs, mapColors, radii } from '@/lib/theme/tokens';
+import { mapColors, radii } from '@/lib/theme/tokens';
 
 const LINE_WIDTH_RATIO = 0.023;
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
@@ -72,7 +72,6 @@ function TileImage({ tile, frame: { x, y, width, height } }: { tile: Tile; frame
       source={source}
       cachePolicy="memory-disk"
       contentFit="fill"
-      transition={durationsMs.fast}
       style={[styles.tile, { left: x, top: y, width, height }]}
       onLoad={() => setHasFailedOffline(false)}
       onError={() => setHasFailedOffline(!isOnline)}

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useImageSource } from '@/lib/media/useImageSource';
 import { useIsOnline } from '@/lib/network/useIsOnline';
-import { durationsMs, spacing } from '@/lib/theme/tokens';
+import { spacing } from '@/lib/theme/tokens';
 import { type ThemeColor, useColor } from '@/lib/theme/useColor';
 
 interface PhotoProps extends Pick<ImageProps, 'allowDownscaling'> {
@@ -54,7 +54,6 @@ export function Photo({
         source={source}
         contentFit={contentFit}
         allowDownscaling={allowDownscaling}
-        transition={durationsMs.normal}
         onLoad={({ source: { width, height } }) => {
           setStatus('loaded');
           onLoad?.(width / height);
