@@ -1,5 +1,4 @@
-import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
@@ -23,17 +22,13 @@ interface SearchResultListProps {
 }
 
 export function SearchResultList({ routes, nextPage, onSelect }: SearchResultListProps) {
-  const listRef = useRef<BottomSheetFlatListMethods>(null);
   const selectedRouteId = routes[0]?.id;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [selectedRouteId]);
 
   return (
     <BottomSheetFlatList
+      // A new first route restarts the list at its top, without the previous rows' measurements.
+      key={selectedRouteId}
       {...RENDER_WINDOW}
-      ref={listRef}
       testID="community-routes"
       data={routes}
       renderItem={({ item }: ListRenderItemInfo<CommunityRoute>) => (
