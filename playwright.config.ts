@@ -55,8 +55,6 @@ export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // The report lists a test that passes on its retry as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   // Without a GPU, Chromium draws the map in software.
   timeout: 180_000,

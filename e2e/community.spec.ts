@@ -44,6 +44,10 @@ test('the list of a searched area loads its second page on scroll', async ({ pag
     const points = buildStraightTrack({ start: buildStart(index) });
     await createRoute(account, { name: `Balade ${index}`, visibility: 'public', points });
   }
+  // A busy browser runs no idle callback during a scroll, so the list must not depend on one.
+  await page.addInitScript(() => {
+    window.requestIdleCallback = () => 0;
+  });
   await openApp(page, account, '/community');
   await expect(getRouteCard(page, 'Chalets de l’Alpe')).toBeAttached();
 
@@ -55,7 +59,7 @@ test('the list of a searched area loads its second page on scroll', async ({ pag
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
     expect(await getRouteCard(page, 'Balade 52').count()).toBe(1);
-  }).toPass({ intervals: [200] });
+  }).toPass({ intervals: [200], timeout: 60_000 });
   // Lets the test run again on the same database.
   await page.close();
   await account.http.delete('/account');

@@ -13,6 +13,7 @@ import { CommunityRouteCard } from './CommunityRouteCard';
 
 /** Each card loads map tiles, so few are rendered beyond the viewport. */
 const RENDER_WINDOW = { initialNumToRender: 6, windowSize: 5 };
+const PRELOAD_VIEWPORT_COUNT = 2;
 
 interface SearchResultListProps {
   /** The selected route first. Empty while the first page loads. */
@@ -26,7 +27,7 @@ export function SearchResultList({ routes, nextPage, onSelect }: SearchResultLis
 
   return (
     <BottomSheetFlatList
-      // A new first route restarts the list at its top, without the previous rows' measurements.
+      // A new first route resets the scroll offset, the render window and the row measurements.
       key={selectedRouteId}
       {...RENDER_WINDOW}
       testID="community-routes"
@@ -43,6 +44,7 @@ export function SearchResultList({ routes, nextPage, onSelect }: SearchResultLis
       ListEmptyComponent={RouteCardSkeletons}
       ListFooterComponent={<NextPageStatus nextPage={nextPage} />}
       onEndReached={nextPage.status === 'available' ? nextPage.load : undefined}
+      onEndReachedThreshold={PRELOAD_VIEWPORT_COUNT}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     />
