@@ -12,6 +12,7 @@ import { pressControl } from '@test/support/pressControl';
 import { renderApp } from '@test/support/renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.useFakeTimers();
 
 async function renderOuting({ sport = 'hike' }: { sport?: Sport } = {}) {
   const context = await createRecordingContext({ route: buildFollowedRoute(), sport });
