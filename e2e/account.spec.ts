@@ -1,8 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { createEmailAddress } from './support/accounts';
 import { openApp, setAirplaneMode } from './support/device';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { createRoute } from './support/routes';
 import { signInByEmail } from './support/signIn';
+
+async function signOut(page: Page) {
+  await page.getByRole('tab', { name: 'Profil' }).click();
+  await page.getByRole('button', { name: 'Se déconnecter' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Se déconnecter' }).click();
+}
 
 test('signs in by email code, and opens signed in without the network', async ({ page }) => {
   const title = page.getByRole('heading', { name: 'Mes parcours' });
@@ -19,12 +28,36 @@ test('signs in by email code, and opens signed in without the network', async ({
 test('signs in with Google, then out', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Continuer avec Google' }).click();
-  await page.getByRole('tab', { name: 'Profil' }).click();
 
-  await page.getByRole('button', { name: 'Se déconnecter' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Se déconnecter' }).click();
+  await signOut(page);
 
   await expect(page.getByLabel('Votre adresse e-mail')).toBeVisible();
+});
+
+test('revokes an offline sign-out when the network returns', async ({ page, account }) => {
+  await openApp(page, account);
+  await setAirplaneMode(page, true);
+  await signOut(page);
+  await expect(page.getByLabel('Votre adresse e-mail')).toBeVisible();
+  const revocation = page.waitForResponse((response) => response.request().method() === 'DELETE');
+
+  await setAirplaneMode(page, false);
+
+  expect((await revocation).status()).toBe(204);
+});
+
+test('erases a signed-out account that was deleted elsewhere', async ({ page, account }) => {
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  const route = await createRoute(account, { name: 'Lac Noir' });
+  await openApp(page, account);
+  await expect(page.getByText(route.name)).toBeVisible();
+  await Promise.all([page.waitForResponse('**/auth/sessions/current'), signOut(page)]);
+  expect(await readStorage()).toContain(route.name);
+  await account.http.delete('/account');
+
+  await page.reload();
+
+  await expect.poll(readStorage).not.toContain(route.ownerId);
 });
 
 test.describe('on a phone set to English', () => {

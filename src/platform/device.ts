@@ -8,10 +8,11 @@ export type KeyValueStorage = Pick<
 export type Unsubscribe = () => void;
 
 export interface TokenStorage {
-  /** Resolves to null when no token is stored, and rejects when the keychain is unavailable. */
-  readToken(): Promise<string | null>;
-  writeToken(token: string): Promise<void>;
-  removeToken(): Promise<void>;
+  /** Resolves to null when `key` has no token, and rejects when the keychain is unavailable. */
+  readToken(key: string): Promise<string | null>;
+  /** `key` holds only letters, digits, ".", "-" and "_". */
+  writeToken(key: string, token: string): Promise<void>;
+  removeToken(key: string): Promise<void>;
 }
 
 export interface Connectivity {

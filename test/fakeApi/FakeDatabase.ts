@@ -13,6 +13,7 @@ export interface FakeAccount {
 export class FakeDatabase {
   readonly accountsById = new Map<string, FakeAccount>();
   readonly accountsByToken = new Map<string, FakeAccount>();
+  readonly accountsByRevokedToken = new Map<string, FakeAccount>();
   readonly routesById = new Map<string, Schema<'Route'>>();
   readonly recordedEditIds = new Set<string>();
   readonly ownerIdByMediaKey = new Map<string, string>();
@@ -29,14 +30,16 @@ export class FakeDatabase {
 
   requireAccount(token: string | null): FakeAccount {
     const account = this.accountsByToken.get(token ?? '');
+    const tokenOwner = account ?? this.accountsByRevokedToken.get(token ?? '');
+    if (tokenOwner?.isDeleted) throw new FakeServerError('account_deleted');
     if (!account) throw new FakeServerError('unauthorized');
-    if (account.isDeleted) throw new FakeServerError('account_deleted');
     return account;
   }
 
   revokeToken(token: string): void {
     const account = this.requireAccount(token);
     this.accountsByToken.delete(token);
+    this.accountsByRevokedToken.set(token, account);
     this.publishChange(account);
   }
 

@@ -60,18 +60,18 @@ export class FakeBackButton extends FakeEventSource<() => boolean> implements Ba
 }
 
 export class InMemoryTokenStorage implements TokenStorage {
-  token: string | null = null;
+  readonly tokenByKey = new Map<string, string>();
 
-  async readToken() {
-    return this.token;
+  async readToken(key: string) {
+    return this.tokenByKey.get(key) ?? null;
   }
 
-  async writeToken(token: string) {
-    this.token = token;
+  async writeToken(key: string, token: string) {
+    this.tokenByKey.set(key, token);
   }
 
-  async removeToken() {
-    this.token = null;
+  async removeToken(key: string) {
+    this.tokenByKey.delete(key);
   }
 }
 

@@ -8,12 +8,12 @@ import type {
 } from '@/platform/device';
 
 import { systemActivity } from './deviceSettings';
-import { TOKEN_STORAGE_KEY } from './storageKeys';
+import { TOKEN_KEY_PREFIX } from './storageKeys';
 
 export const previewTokenStorage: TokenStorage = {
-  readToken: () => Promise.resolve(localStorage.getItem(TOKEN_STORAGE_KEY)),
-  writeToken: (token) => Promise.resolve(localStorage.setItem(TOKEN_STORAGE_KEY, token)),
-  removeToken: () => Promise.resolve(localStorage.removeItem(TOKEN_STORAGE_KEY)),
+  readToken: (key) => Promise.resolve(localStorage.getItem(TOKEN_KEY_PREFIX + key)),
+  writeToken: (key, token) => Promise.resolve(localStorage.setItem(TOKEN_KEY_PREFIX + key, token)),
+  removeToken: (key) => Promise.resolve(localStorage.removeItem(TOKEN_KEY_PREFIX + key)),
 };
 
 export const previewAppLifecycle: AppLifecycle = {

@@ -1,2 +1,2 @@
-/** The localStorage key that stands in for the keychain. Playwright writes it to skip sign-in. */
-export const TOKEN_STORAGE_KEY = 'preview/session-token';
+/** Of the localStorage keys that stand in for the keychain. Playwright writes one to skip sign-in. */
+export const TOKEN_KEY_PREFIX = 'preview/';

@@ -1,7 +1,6 @@
-import { ApiError } from '@/lib/api/errors';
+import { reportUnlessApiError } from '@/lib/api/errors';
 import type { Schema } from '@/lib/api/schema';
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
-import { revokeSession } from '@/lib/auth/authApi';
 import { reportError } from '@/lib/errors/reportError';
 import type { Units } from '@/lib/format/units';
 import type { UserContext } from '@/lib/services/types';
@@ -12,17 +11,12 @@ const PENDING_UNITS_KEY = 'account/pendingUnits';
 
 type AccountDependencies = Pick<
   UserContext,
-  'api' | 'network' | 'platform' | 'preferences' | 'session' | 'storage' | 'userId'
+  'api' | 'endedSessions' | 'network' | 'preferences' | 'session' | 'storage' | 'userId'
 >;
-
-/** A failed request is routine on a phone outdoors; anything else is a defect. */
-function reportUnlessApiError(error: unknown): void {
-  if (!(error instanceof ApiError)) reportError(error);
-}
 
 /** Keeps the session's user and the units preference synchronized with the server. */
 export function createAccount(dependencies: AccountDependencies) {
-  const { api, network, platform, preferences, session, storage, userId } = dependencies;
+  const { api, endedSessions, network, preferences, session, storage, userId } = dependencies;
   const enqueueTask = createTaskQueue();
   /** Chosen on this device and not yet accepted by the server. */
   let pendingUnits: Units | null = null;
@@ -61,16 +55,7 @@ export function createAccount(dependencies: AccountDependencies) {
 
     start(): () => void {
       applyUnits().then(refreshUser, reportError);
-      const removeNetworkListener = network.store.subscribe((state, previousState) => {
-        if (state.isOnline && !previousState.isOnline) void refreshUser();
-      });
-      const removeLifecycleListener = platform.appLifecycle.addListener((isInForeground) => {
-        if (isInForeground) void refreshUser();
-      });
-      return () => {
-        removeNetworkListener();
-        removeLifecycleListener();
-      };
+      return network.addResumeListener(() => void refreshUser());
     },
 
     /** Takes effect on this device at once, online or not. */
@@ -84,10 +69,10 @@ export function createAccount(dependencies: AccountDependencies) {
     updateProfile: (changes: Omit<Schema<'AccountUpdate'>, 'units'>) =>
       enqueueTask(async () => session.updateUser(await patchUser(api, changes))),
 
-    /** Works offline too: the token then leaves the device without being revoked. */
+    /** Works offline too: the token is then revoked at the next connection. */
     async signOut(): Promise<void> {
       await session.signOut('requested');
-      await revokeSession(api).catch(reportUnlessApiError);
+      await endedSessions.checkSessions();
     },
 
     async deleteAccount(): Promise<void> {

@@ -1,5 +1,7 @@
 import { isAxiosError } from 'axios';
 
+import { reportError } from '@/lib/errors/reportError';
+
 import type { Schema } from './schema';
 
 export type ApiErrorCode = Schema<'ErrorCode'> | 'network_error';
@@ -34,4 +36,9 @@ export function convertToApiError(error: unknown): unknown {
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** A failed request is routine on a phone outdoors; anything else is a defect. */
+export function reportUnlessApiError(error: unknown): void {
+  if (!(error instanceof ApiError)) reportError(error);
 }

@@ -6,6 +6,7 @@ import type { RecordStore } from '@/lib/storage/recordStore';
 import type { TokenStorage } from '@/platform/device';
 
 const USER_KEY = 'user';
+export const SESSION_TOKEN_KEY = 'session-token';
 
 export type User = Schema<'User'>;
 export type Credentials = Schema<'Session'>;
@@ -23,7 +24,7 @@ export interface Session {
   getToken(): string | null;
   signIn(credentials: Credentials): Promise<void>;
   updateUser(user: User): Promise<void>;
-  /** Ends the session on this device only; revoking the token is the caller's job. */
+  /** Ends the session on this device only; `EndedSessions` revokes its token. */
   signOut(reason: SignOutReason): Promise<void>;
 }
 
@@ -31,7 +32,7 @@ interface SessionDependencies {
   records: RecordStore;
   tokenStorage: TokenStorage;
   onOpen(credentials: Credentials): Promise<void>;
-  onClose(reason: SignOutReason): Promise<void>;
+  onClose(credentials: Credentials, reason: SignOutReason): Promise<void>;
 }
 
 export function createSession(dependencies: SessionDependencies): Session {
@@ -48,7 +49,7 @@ export function createSession(dependencies: SessionDependencies): Session {
     if (store.getState().status !== 'loading') return;
     // The iOS keychain survives a reinstall, so a token counts only beside its user record.
     const user = await records.read<User>(USER_KEY);
-    const token = user && (await tokenStorage.readToken());
+    const token = user && (await tokenStorage.readToken(SESSION_TOKEN_KEY));
     if (user && token) {
       await openSession({ user, token });
     } else {
@@ -59,7 +60,7 @@ export function createSession(dependencies: SessionDependencies): Session {
   async function signIn(credentials: Credentials) {
     // In this order, a kill never pairs the new token with another account's record.
     await records.remove(USER_KEY);
-    await tokenStorage.writeToken(credentials.token);
+    await tokenStorage.writeToken(SESSION_TOKEN_KEY, credentials.token);
     await records.write(USER_KEY, credentials.user);
     await openSession(credentials);
   }
@@ -72,12 +73,13 @@ export function createSession(dependencies: SessionDependencies): Session {
   }
 
   async function signOut(reason: SignOutReason) {
-    if (store.getState().status !== 'signedIn') return;
+    const state = store.getState();
+    if (state.status !== 'signedIn') return;
     store.setState({ status: 'signedOut', reason }, true);
     // The token goes last: after a kill, the server rejects it again and the erasure resumes.
-    await dependencies.onClose(reason);
+    await dependencies.onClose(state, reason);
     await records.remove(USER_KEY);
-    await tokenStorage.removeToken();
+    await tokenStorage.removeToken(SESSION_TOKEN_KEY);
   }
 
   return {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '@/lib/api/errors';
+import { reportUnlessApiError } from '@/lib/api/errors';
 import { reportError } from '@/lib/errors/reportError';
 import type { UserContext, UserService } from '@/lib/services/types';
 import { computeBackoffDelayMs } from '@/lib/sync/backoff';
@@ -55,7 +55,7 @@ export function createBasemap(dependencies: BasemapDependencies): Basemap {
 
   function countFailure(error: unknown): void {
     store.setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
-    if (!(error instanceof ApiError)) reportError(error);
+    reportUnlessApiError(error);
   }
 
   async function checkTile(tile: Tile): Promise<void> {

@@ -8,6 +8,8 @@ export interface Network {
   store: StoreApi<{ isOnline: boolean }>;
   load(): Promise<void>;
   start(): Unsubscribe;
+  /** Calls `listener` when the connection returns, and when the app returns to the foreground. */
+  addResumeListener(listener: () => void): Unsubscribe;
 }
 
 export function createNetwork(platform: {
@@ -34,5 +36,18 @@ export function createNetwork(platform: {
     };
   }
 
-  return { store, load, start };
+  function addResumeListener(listener: () => void) {
+    const unsubscribeFromStore = store.subscribe((state, previousState) => {
+      if (state.isOnline && !previousState.isOnline) listener();
+    });
+    const removeLifecycleListener = platform.appLifecycle.addListener((isInForeground) => {
+      if (isInForeground) listener();
+    });
+    return () => {
+      unsubscribeFromStore();
+      removeLifecycleListener();
+    };
+  }
+
+  return { store, load, start, addResumeListener };
 }

@@ -1,4 +1,4 @@
-import { ApiError, type ApiErrorCode } from '@/lib/api/errors';
+import { ApiError, reportUnlessApiError, type ApiErrorCode } from '@/lib/api/errors';
 import type { Schema } from '@/lib/api/schema';
 import { reportError } from '@/lib/errors/reportError';
 import type { Network } from '@/lib/network/network';
@@ -62,7 +62,7 @@ export function startLegResolver(
       failedElevationLegIds.clear();
       return { updatePlan: (plan) => applyElevations(plan, leg.points, points) };
     } catch (error) {
-      if (!(error instanceof ApiError)) reportError(error);
+      reportUnlessApiError(error);
       failedElevationLegIds.add(leg.id);
       return { updatePlan: (plan) => plan };
     }

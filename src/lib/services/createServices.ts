@@ -5,6 +5,7 @@ import { createApiClient } from '@/lib/api/client';
 import { createQueryClient } from '@/lib/api/createQueryClient';
 import type { ApiError } from '@/lib/api/errors';
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
+import { createEndedSessions } from '@/lib/auth/endedSessions';
 import { createSession, type Credentials, type SignOutReason } from '@/lib/auth/session';
 import { reportError } from '@/lib/errors/reportError';
 import { i18n } from '@/lib/i18n/i18n';
@@ -33,11 +34,24 @@ export function createServices(platform: Platform, config: AppConfig): Services 
   const userScope: Services['userScope'] = createStore(() => ({ userServices: null }));
   const enqueueLoad = createTaskQueue();
   const preferences = createPreferences(deviceRecords);
+  const network = createNetwork(platform);
   const session = createSession({
     records: deviceRecords,
     tokenStorage: platform.tokenStorage,
     onOpen: openUserScope,
     onClose: closeUserScope,
+  });
+  const endedSessions = createEndedSessions({
+    records: deviceRecords,
+    tokenStorage: platform.tokenStorage,
+    network,
+    createId: randomUUID,
+    createClient: (token) => createAuthenticatedClient(() => token),
+    isSignedIn(userId) {
+      const state = session.store.getState();
+      return state.status === 'signedIn' && state.user.id === userId;
+    },
+    eraseUserData: (userId) => eraseUserData(createServicesForUser(userId, null)),
   });
   const core: CoreServices = {
     config,
@@ -45,8 +59,9 @@ export function createServices(platform: Platform, config: AppConfig): Services 
     deviceRecords,
     preferences,
     session,
+    endedSessions,
     api: createAuthenticatedClient(() => session.getToken()),
-    network: createNetwork(platform),
+    network,
     queryClient: createQueryClient(),
     createId: randomUUID,
   };
@@ -72,18 +87,22 @@ export function createServices(platform: Platform, config: AppConfig): Services 
       .catch(reportError);
   }
 
-  async function openUserScope({ user, token }: Credentials) {
-    const userServices = createUserServices({
+  function createServicesForUser(userId: string, token: string | null) {
+    return createUserServices({
       ...core,
       api: createAuthenticatedClient(() => token),
-      userId: user.id,
-      storage: createUserStorage(platform, user.id),
+      userId,
+      storage: createUserStorage(platform, userId),
     });
+  }
+
+  async function openUserScope({ user, token }: Credentials) {
+    const userServices = createServicesForUser(user.id, token);
     await userServices.lifecycle.load();
     userScope.setState({ userServices });
   }
 
-  async function closeUserScope(reason: SignOutReason) {
+  async function closeUserScope({ user, token }: Credentials, reason: SignOutReason) {
     const { userServices } = userScope.getState();
     if (!userServices) return;
     userScope.setState({ userServices: null });
@@ -92,8 +111,10 @@ export function createServices(platform: Platform, config: AppConfig): Services 
     await userServices.lifecycle.close();
     await platform.files.removeTemporaryFiles().catch(reportError);
     if (reason === 'accountDeleted') {
-      await userServices.lifecycle.erase();
-      await userServices.storage.eraseAll();
+      await eraseUserData(userServices);
+    } else {
+      // A full disk must not prevent the sign-out.
+      await endedSessions.addSession(user.id, token).catch(reportError);
     }
   }
 
@@ -106,4 +127,9 @@ export function createServices(platform: Platform, config: AppConfig): Services 
   }
 
   return { ...core, userScope, loadUserServices: () => enqueueLoad(loadUserServices) };
+}
+
+async function eraseUserData({ lifecycle, storage }: UserServices): Promise<void> {
+  await lifecycle.erase();
+  await storage.eraseAll();
 }

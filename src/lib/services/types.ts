@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/client';
+import type { EndedSessions } from '@/lib/auth/endedSessions';
 import type { Session } from '@/lib/auth/session';
 import type { Network } from '@/lib/network/network';
 import type { Preferences } from '@/lib/preferences/preferences';
@@ -14,6 +15,7 @@ export interface CoreServices {
   platform: Platform;
   api: ApiClient;
   session: Session;
+  endedSessions: EndedSessions;
   preferences: Preferences;
   network: Network;
   queryClient: QueryClient;
@@ -37,6 +39,6 @@ export interface UserService {
   start?(): () => void;
   /** Runs at sign-out. The service writes nothing once it has resolved. */
   close?(): Promise<void>;
-  /** Runs after `close` when the account is deleted, for data held outside `storage`. */
+  /** Erases a deleted account's data held outside `storage`, after `close` or without `load`. */
   erase?(): Promise<void>;
 }

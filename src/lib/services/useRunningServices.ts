@@ -6,10 +6,14 @@ import type { Services } from './createServices';
 import type { UserServices } from './createUserServices';
 
 /** Runs the listeners that only the screens need, so that the background task starts none. */
-export function useRunningServices({ network }: Services, userServices: UserServices | null): void {
+export function useRunningServices(
+  { endedSessions, network }: Services,
+  userServices: UserServices | null,
+): void {
   const isOnline = useStore(network.store, (state) => state.isOnline);
 
   useEffect(() => network.start(), [network]);
+  useEffect(() => endedSessions.start(), [endedSessions]);
   useEffect(() => userServices?.lifecycle.start(), [userServices]);
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
 }

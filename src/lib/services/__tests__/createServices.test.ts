@@ -1,3 +1,4 @@
+import { SESSION_TOKEN_KEY } from '@/lib/auth/session';
 import { buildNewRoute } from '@test/builders/routeBuilders';
 import type { RequestFailure } from '@test/fakeApi/createFakeApi';
 import { createFakePlatform, TEST_CONFIG } from '@test/fakes/createFakePlatform';
@@ -39,7 +40,7 @@ describe('launch', () => {
 
   it('ignores a token left in the keychain by an earlier installation', async () => {
     const platform = createFakePlatform();
-    platform.tokenStorage.token = 'stale-token';
+    await platform.tokenStorage.writeToken(SESSION_TOKEN_KEY, 'stale-token');
 
     expect(await createServices(platform, TEST_CONFIG).loadUserServices()).toBeNull();
   });
@@ -78,7 +79,7 @@ describe('a failed request', () => {
     const { files, keyValueStorage, tokenStorage } = context.platform;
     expect(files.textByPath.size).toBe(0);
     expect(JSON.stringify([...keyValueStorage.valueByKey])).not.toContain(context.userId);
-    expect(tokenStorage.token).toBeNull();
+    expect(tokenStorage.tokenByKey.size).toBe(0);
   });
 });
 

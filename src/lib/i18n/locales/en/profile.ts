@@ -69,7 +69,7 @@ export const profile: typeof french = {
     devices: 'All your devices are signed out.',
     sharing: 'Your routes leave the Community and your links stop working.',
     phones:
-      'Your routes, photos and maps are erased from this phone, and from your other signed-in devices as soon as they open Lacet online.',
+      'Your routes, photos and maps are erased from this phone, and from your other devices as soon as they open Lacet online.',
     within30Days: 'Within 30 days',
     servers: 'Your routes, photos, files, name and address are erased from our servers.',
     copies:

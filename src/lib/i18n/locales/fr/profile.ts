@@ -67,7 +67,7 @@ export const profile = {
     devices: 'Tous vos appareils sont déconnectés.',
     sharing: 'Vos parcours quittent la Communauté et vos liens ne fonctionnent plus.',
     phones:
-      'Vos parcours, photos et cartes sont effacés de ce téléphone, et de vos autres appareils connectés dès qu’ils rouvrent Lacet avec du réseau.',
+      'Vos parcours, photos et cartes sont effacés de ce téléphone, et de vos autres appareils dès qu’ils rouvrent Lacet avec du réseau.',
     within30Days: 'Sous 30 jours',
     servers:
       'Vos parcours, vos photos, vos fichiers, votre nom et votre adresse sont effacés de nos serveurs.',
