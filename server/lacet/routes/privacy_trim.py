@@ -89,8 +89,6 @@ def _remap_waypoints(
     waypoints_by_index: dict[int, Waypoint] = {}
     for waypoint in waypoints:
         index = min(bisect_left(source_indexes, waypoint.index), len(points) - 1)
-        point = points[index]
-        waypoints_by_index.setdefault(
-            index, Waypoint(index=index, lat=point.lat, lon=point.lon, snapped=waypoint.snapped)
-        )
+        position = {"index": index, "lat": points[index].lat, "lon": points[index].lon}
+        waypoints_by_index.setdefault(index, waypoint.model_copy(update=position))
     return list(waypoints_by_index.values())

@@ -7,7 +7,7 @@ from lacet.errors import ErrorCode
 from lacet.geo.schemas import Bbox, Coordinate, Timestamp, TrackPoint
 from lacet.media.schemas import MediaKey
 from lacet.routes.enums import RouteKind, Sport, Visibility
-from lacet.schemas import Schema
+from lacet.schemas import Omittable, Schema
 
 MIN_POINT_COUNT = 2
 MAX_POINT_COUNT = 20_000
@@ -33,6 +33,9 @@ EditIds = Annotated[
 class Waypoint(Coordinate):
     index: int = Field(ge=0, description="The waypoint's index in `points`.")
     snapped: bool = Field(description="Whether the leg that ends here follows trails.")
+    has_alpine_section: Omittable[bool] = Field(
+        default=None, description="Whether that leg uses a path graded T4 or above."
+    )
 
 
 class RouteVersion(Schema):

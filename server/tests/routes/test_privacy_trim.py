@@ -70,6 +70,16 @@ def test_trim_moves_hidden_waypoints_to_the_new_ends() -> None:
     ]
 
 
+def test_trim_keeps_the_alpine_flag_of_a_shortened_leg() -> None:
+    points = build_northward_track(length_m=2_000, step_m=20)
+    waypoints = [build_waypoint(points, index) for index in (0, 50, 100)]
+    waypoints[-1].has_alpine_section = True
+
+    track = get_trimmed_track(points, waypoints)
+
+    assert [waypoint.has_alpine_section for waypoint in track.waypoints] == [None, None, True]
+
+
 def test_trim_tries_few_points_on_a_long_hidden_step() -> None:
     track = Track(build_northward_track(length_m=600, step_m=600), [])
 

@@ -43,6 +43,20 @@ def test_page_without_elevations_has_no_profile(
     assert "Profil altimétrique" not in response.text
 
 
+@pytest.mark.parametrize("has_alpine_section", [True, False])
+def test_page_warns_only_of_an_alpine_section(
+    client: FlaskClient, device: SimulatedDevice, has_alpine_section: bool
+) -> None:
+    start, end = build_point(), build_point(800)
+    waypoint = {"index": 1, "lat": end.lat, "lon": end.lon, "snapped": True}
+    waypoints = [{**waypoint, "hasAlpineSection": has_alpine_section}]
+    route = device.create_route([start, end], waypoints=waypoints, visibility="link")
+
+    text = get_visible_text(open_link(client, route))
+
+    assert ("Passage alpin" in text) == has_alpine_section
+
+
 def test_page_escapes_the_text_of_users(client: FlaskClient, device: SimulatedDevice) -> None:
     route = device.create_route(name='Crêt & "lac" <été>', description="<b>", visibility="link")
 

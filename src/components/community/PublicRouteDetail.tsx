@@ -49,7 +49,7 @@ export function PublicRouteDetail({ route, params, caption }: PublicRouteDetailP
   return (
     <RouteDetailLayout
       route={route}
-      points={route.points}
+      track={route}
       terrainHref={{ pathname: '/terrain', params }}
       byline={<AuthorLine route={route} caption={caption} />}
       footer={footer}

@@ -7,7 +7,7 @@ import { SplitsTable } from '@/components/summary/SplitsTable';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import type { RecordedPoint } from '@/lib/recording/sampling';
-import type { RouteRecord } from '@/lib/routes/routeRecord';
+import type { RouteRecord, RouteTrack } from '@/lib/routes/routeRecord';
 import type { TrackPoint } from '@/lib/routes/types';
 import { useUserServices } from '@/lib/services/context';
 
@@ -20,7 +20,8 @@ import { RouteMenu } from './RouteMenu';
 
 const isRecordedPoint = (point: TrackPoint): point is RecordedPoint => point.t !== undefined;
 
-export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: TrackPoint[] }) {
+export function OwnRouteDetail({ route, track }: { route: RouteRecord; track: RouteTrack }) {
+  const { points } = track;
   const router = useRouter();
   const { t } = useTranslation('routes');
   const { routes } = useUserServices();
@@ -28,7 +29,7 @@ export function OwnRouteDetail({ route, points }: { route: RouteRecord; points: 
   return (
     <RouteDetailLayout
       route={route}
-      points={points}
+      track={track}
       terrainHref={`/terrain?routeId=${route.id}`}
       menuButton={<RouteMenu route={route} points={points} />}
       byline={

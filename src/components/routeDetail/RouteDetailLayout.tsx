@@ -12,8 +12,10 @@ import { RouteLine } from '@/components/map/RouteLine';
 import { ScrubMarker } from '@/components/map/ScrubMarker';
 import { BackButton } from '@/components/ui/BackButton';
 import { IconButton } from '@/components/ui/IconButton';
-import type { Bbox, Coordinate, RouteSummary, TrackPoint } from '@/lib/routes/types';
+import type { RouteTrack } from '@/lib/routes/routeRecord';
+import type { Bbox, Coordinate, RouteSummary } from '@/lib/routes/types';
 
+import { AlpineWarning } from './AlpineWarning';
 import { RouteHeading } from './RouteHeading';
 import { RouteStats } from './RouteStats';
 
@@ -21,7 +23,7 @@ const SNAP_POINTS = ['header', 0.62, 'full'] as const;
 
 interface RouteDetailLayoutProps {
   route: RouteSummary & { bbox: Bbox };
-  points: TrackPoint[];
+  track: RouteTrack;
   terrainHref: Href;
   /** A round button in the top right corner, which otherwise holds the 3D button. */
   menuButton?: ReactNode;
@@ -35,7 +37,7 @@ interface RouteDetailLayoutProps {
 
 export function RouteDetailLayout({
   route,
-  points,
+  track: { points, waypoints },
   terrainHref,
   menuButton,
   byline,
@@ -80,6 +82,7 @@ export function RouteDetailLayout({
       }
       sheet={
         <MapSheet snapPoints={SNAP_POINTS} initialIndex={1} header={header} footer={footer}>
+          <AlpineWarning waypoints={waypoints} />
           {profileFallback ?? <ElevationProfile points={points} onScrub={setScrubbedCoordinate} />}
           {children}
         </MapSheet>

@@ -8,6 +8,7 @@ import { ElevationProfile } from '@/components/elevation/ElevationProfile';
 import { useExportGpx } from '@/components/gpx/useExportGpx';
 import { Photo } from '@/components/photos/Photo';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { AlpineWarning } from '@/components/routeDetail/AlpineWarning';
 import { RouteDescription } from '@/components/routeDetail/RouteDescription';
 import { RouteHeading } from '@/components/routeDetail/RouteHeading';
 import { RouteStats } from '@/components/routeDetail/RouteStats';
@@ -52,6 +53,7 @@ export function GuestRouteDetail({
         <AuthorLine route={route} caption={t('sharedByLink')} />
       </View>
       <RouteStats route={route} />
+      <AlpineWarning waypoints={route.waypoints} />
       <View accessible role="img" aria-label={t('guest.map')} style={styles.map}>
         <Photo
           photo={`/s/${shareToken}/map.jpg`}

@@ -21,7 +21,8 @@ export function convertPlanToTrack(plan: Plan): RouteTrack {
   const waypoints = plan.waypoints.map(({ lat, lon }, waypointIndex) => {
     const incomingLeg = plan.legs[waypointIndex - 1];
     if (incomingLeg) pointIndex += incomingLeg.points.length - 1;
-    return { index: pointIndex, lat, lon, snapped: incomingLeg?.isSnapped ?? false };
+    const waypoint = { index: pointIndex, lat, lon, snapped: incomingLeg?.isSnapped ?? false };
+    return incomingLeg?.hasAlpineSection ? { ...waypoint, hasAlpineSection: true } : waypoint;
   });
   return { points: getPlanPoints(plan), waypoints };
 }
@@ -37,15 +38,14 @@ export function convertTrackToPlan(track: RouteTrack): Plan {
     innerIndices.concat(0, points.length - 1).filter((index) => index in points),
   );
   const indices = Array.from(indexSet).sort((a, b) => a - b);
-  const snappedIndices = new Set(
-    track.waypoints.filter(({ snapped }) => snapped).map(({ index }) => index),
-  );
+  const waypointsByIndex = new Map(track.waypoints.map((waypoint) => [waypoint.index, waypoint]));
 
   return {
     waypoints: indices.flatMap((index) => points[index] ?? []).map(createWaypoint),
     legs: indices.slice(1).map((endIndex, legIndex) =>
       createLeg(clearLeadingSegmentStart(points.slice(indices[legIndex], endIndex + 1)), {
-        isSnapped: snappedIndices.has(endIndex),
+        isSnapped: waypointsByIndex.get(endIndex)?.snapped ?? false,
+        hasAlpineSection: waypointsByIndex.get(endIndex)?.hasAlpineSection ?? false,
       }),
     ),
   };

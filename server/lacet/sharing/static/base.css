@@ -30,6 +30,8 @@
   --accent: #b4532a;
   --accent-text: #9a4522;
   --accent-tint: #f7e9e1;
+  --error-text: #b3261e;
+  --error-tint: #fde9e7;
   --route: #e2500f;
   --display-font: 'Barlow Condensed', sans-serif;
 }
@@ -45,6 +47,8 @@
     --text-caption: #a4ada6;
     --accent-text: #eba581;
     --accent-tint: #3a2318;
+    --error-text: #f0a19a;
+    --error-tint: #351816;
   }
 }
 

@@ -153,6 +153,13 @@ a:active {
   opacity: 0.75;
 }
 
+.warning {
+  padding: 12px 16px;
+  border-radius: 12px;
+  color: var(--error-text);
+  background: var(--error-tint);
+}
+
 .description {
   color: var(--text-secondary);
   white-space: pre-line;

@@ -15,5 +15,5 @@ export default function RouteDetailScreen() {
   if (!route) return <RouteUnavailableScreen />;
   if (error) return <RouteErrorScreen error={error} onRetry={() => void refetch()} />;
   if (!track) return <RouteSkeletonScreen />;
-  return <OwnRouteDetail route={route} points={track.points} />;
+  return <OwnRouteDetail route={route} track={track} />;
 }

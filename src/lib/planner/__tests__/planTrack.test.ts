@@ -32,6 +32,15 @@ describe('convertTrackToPlan', () => {
     expect(convertPlanToTrack(convertTrackToPlan(track))).toEqual(track);
   });
 
+  it('restores which legs have an alpine section', () => {
+    const plan = buildSnappedPlan();
+    const legs = plan.legs.map((leg, index) => ({ ...leg, hasAlpineSection: index === 1 }));
+
+    const reopenedPlan = convertTrackToPlan(convertPlanToTrack({ ...plan, legs }));
+
+    expect(reopenedPlan.legs.map((leg) => leg.hasAlpineSection)).toEqual([false, true]);
+  });
+
   it.each([
     { distanceM: 1000, pointCount: 2, expectedCount: 2 },
     { distanceM: 1000, pointCount: 500, expectedCount: 4 },

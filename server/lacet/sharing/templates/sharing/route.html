@@ -60,6 +60,10 @@
         {% if profile %}{{ statistic("Point haut", profile.max_elevation_m | elevation) }}{% endif %}
       </dl>
 
+      {% if route.waypoints | selectattr("has_alpine_section") | list %}
+        <p class="warning">Passage alpin (T4 ou plus)&nbsp;: terrain exposé, expérience requise.</p>
+      {% endif %}
+
       {% if profile %}{% include "sharing/profile.html" %}{% endif %}
 
       <nav class="actions" aria-label="Emporter ce parcours">

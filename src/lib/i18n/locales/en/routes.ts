@@ -18,6 +18,7 @@ export const routes: typeof french = {
   recordedOn: 'Activity on {{date}}',
   shapes: { loop: 'Loop', outAndBack: 'Out and back' },
   detail: {
+    alpineWarning: 'Alpine section (T4 or above): exposed terrain, experience needed.',
     follow: 'Follow this route',
     followAgain: 'Follow this activity',
     download: 'Download',

@@ -26,6 +26,7 @@ export const routes = {
   recordedOn: 'Sortie du {{date}}',
   shapes: { loop: 'Boucle', outAndBack: 'Aller-retour' },
   detail: {
+    alpineWarning: 'Passage alpin (T4 ou plus) : terrain exposé, expérience requise.',
     follow: 'Suivre cet itinéraire',
     followAgain: 'Refaire cette sortie',
     download: 'Télécharger',
