@@ -9,7 +9,9 @@ import { createPlanId, type DrawingOptions, isSameCoordinate, type Leg } from '.
 const SAMPLE_INTERVAL_M = 25;
 const MAX_SAMPLE_INTERVAL_COUNT = 500;
 
-type LegAttributes = Partial<Pick<Leg, 'id' | 'status' | 'isSnapped' | 'hasAlpineSection'>>;
+type LegAttributes = Partial<
+  Pick<Leg, 'id' | 'status' | 'isSnapped' | 'canRetrySnap' | 'hasAlpineSection'>
+>;
 
 /** Measures `points` once, so that an edit never measures the legs that it does not change. */
 export function createLeg(points: TrackPoint[], attributes: LegAttributes = {}): Leg {
@@ -23,6 +25,7 @@ export function createLeg(points: TrackPoint[], attributes: LegAttributes = {}):
     id: createPlanId(),
     status: isIncomplete ? 'awaitingElevation' : 'resolved',
     isSnapped: false,
+    canRetrySnap: false,
     hasAlpineSection: false,
     ...attributes,
     points,
@@ -50,6 +53,12 @@ export function drawLeg(start: Coordinate, end: Coordinate, options: DrawingOpti
   });
 }
 
+/** Keeps the points, so that a second failure loses no elevation. */
+export function retryLegSnap(leg: Leg): Leg {
+  if (!leg.canRetrySnap) return leg;
+  return { ...leg, id: createPlanId(), status: 'awaitingSnap', canRetrySnap: false };
+}
+
 /** A snapped bike leg is snapped again, because its reverse may run against a one-way street. */
 export function reverseLeg(leg: Leg, options: DrawingOptions): Leg {
   const needsSnap = leg.isSnapped && options.isSnapEnabled && options.sport === 'bike';
@@ -71,12 +80,12 @@ export function clearLeadingSegmentStart(points: TrackPoint[]): TrackPoint[] {
 
 /** Splits at `leg.midpoint` without changing the geometry. */
 export function splitLeg(leg: Leg): [Leg, Leg] {
-  const { points, midpoint, status, isSnapped, hasAlpineSection } = leg;
+  const { points, midpoint, status, isSnapped, canRetrySnap, hasAlpineSection } = leg;
   const index = findIndexAtDistance(computeCumulativeDistancesM(points), leg.distanceM / 2);
   const head = points.slice(0, index + 1);
   const isOnPoint = index > 0 && isSameCoordinate(points[index] ?? midpoint, midpoint);
   const tail = points.slice(Math.min(index + 1, points.length - 1));
-  const attributes = { status, isSnapped, hasAlpineSection };
+  const attributes = { status, isSnapped, canRetrySnap, hasAlpineSection };
   return [
     createLeg(isOnPoint ? head : head.concat(midpoint), attributes),
     createLeg(clearLeadingSegmentStart([midpoint].concat(tail)), attributes),

@@ -1,9 +1,11 @@
+import type { ApiErrorCode } from '@/lib/api/errors';
 import type { Schema } from '@/lib/api/schema';
 import { computeDistanceM } from '@/lib/geo/distance';
 import type { Coordinate, TrackPoint } from '@/lib/routes/types';
 
 import { createLeg, sampleStraightLine } from './leg';
 import { getLinkedIndices, moveLinkedWaypoints, type Plan } from './plan';
+import { isSnapRefusal } from './snapApi';
 
 /** Absorbs the rounding of the server's coordinates. */
 const SAME_POSITION_TOLERANCE_M = 1;
@@ -37,12 +39,13 @@ export function applySnapResult(plan: Plan, legId: number, result: Schema<'Snapp
 }
 
 /** The leg keeps its provisional points. */
-export function applySnapFailure(plan: Plan, legId: number): Plan {
+export function applySnapFailure(plan: Plan, legId: number, errorCode: ApiErrorCode): Plan {
   const legIndex = findLegAwaitingSnap(plan, legId);
   const leg = plan.legs[legIndex];
   if (!leg) return plan;
   const { id, isSnapped, hasAlpineSection } = leg;
-  const settledLeg = createLeg(leg.points, { id, isSnapped, hasAlpineSection });
+  const canRetrySnap = !isSnapped && !isSnapRefusal(errorCode);
+  const settledLeg = createLeg(leg.points, { id, isSnapped, canRetrySnap, hasAlpineSection });
   return { ...plan, legs: plan.legs.toSpliced(legIndex, 1, settledLeg) };
 }
 
@@ -55,10 +58,11 @@ export function applyElevations(
   const legIndex = plan.legs.findIndex((leg) => leg.points === requestedPoints);
   const leg = plan.legs[legIndex];
   if (!leg) return plan;
-  const { id, isSnapped, hasAlpineSection } = leg;
+  const { id, isSnapped, canRetrySnap, hasAlpineSection } = leg;
   const filledLeg = createLeg(filledPoints, {
     id,
     isSnapped,
+    canRetrySnap,
     hasAlpineSection,
     status: 'resolved',
   });

@@ -50,7 +50,7 @@ export function startLegResolver(
       const code = getErrorCode(error);
       // A reversed leg falls back to its previous line, so it needs no notice.
       return {
-        updatePlan: (plan) => applySnapFailure(plan, leg.id),
+        updatePlan: (plan) => applySnapFailure(plan, leg.id, code),
         snapErrorCode: leg.isSnapped ? undefined : code,
       };
     }
@@ -104,6 +104,7 @@ export function startLegResolver(
   const unsubscribeFromPlanner = store.subscribe(updateRequests);
   const unsubscribeFromNetwork = network.store.subscribe(() => {
     failedElevationLegIds.clear();
+    if (store.getState().snapErrorCode === 'network_error') store.setState({ snapErrorCode: null });
     updateRequests();
   });
   updateRequests();

@@ -12,6 +12,8 @@ export interface Leg {
   /** Includes both waypoints. Provisional while `status` is 'awaitingSnap'. */
   points: TrackPoint[];
   isSnapped: boolean;
+  /** The leg is straight only because its snap request got no answer. */
+  canRetrySnap: boolean;
   hasAlpineSection: boolean;
   hasMissingElevations: boolean;
   distanceM: number;

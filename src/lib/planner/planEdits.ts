@@ -1,6 +1,6 @@
 import type { Coordinate } from '@/lib/routes/types';
 
-import { drawLeg, reverseLeg, splitLeg } from './leg';
+import { drawLeg, retryLegSnap, reverseLeg, splitLeg } from './leg';
 import {
   createWaypoint,
   type DrawingOptions,
@@ -22,6 +22,7 @@ export type PlanEdit =
   | { type: 'closeLoop' }
   | { type: 'outAndBack' }
   | { type: 'reverse' }
+  | { type: 'retrySnaps' }
   | { type: 'clear' };
 
 export function canApplyEdit(plan: Plan, edit: PlanEdit): boolean {
@@ -44,6 +45,8 @@ export function canApplyEdit(plan: Plan, edit: PlanEdit): boolean {
       return legs.length > 0 && !isPlanClosed(plan);
     case 'reverse':
       return legs.length > 0;
+    case 'retrySnaps':
+      return legs.some((leg) => leg.canRetrySnap);
     case 'clear':
       return waypoints.length > 0;
   }
@@ -74,6 +77,8 @@ export function applyEdit(plan: Plan, edit: PlanEdit, options: DrawingOptions): 
       return appendReturnTrip(plan, options);
     case 'reverse':
       return reversePlan(plan, options);
+    case 'retrySnaps':
+      return { waypoints, legs: plan.legs.map(retryLegSnap) };
     case 'clear':
       return EMPTY_PLAN;
   }

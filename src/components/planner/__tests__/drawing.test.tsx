@@ -90,6 +90,19 @@ describe('a new leg', () => {
     expect(screen.getByLabelText('Montée —')).toBeOnTheScreen();
   });
 
+  it('follows trails on request once the network returns', async () => {
+    const { fakeApi, platform } = await openPlanner();
+    act(() => platform.setOnline(false));
+    await drawRoute();
+    act(() => platform.setOnline(true));
+
+    await pressControl(/2 tronçons n’ont pas pu suivre les sentiers/);
+    await flushRequests();
+
+    expect(fakeApi.listRequests('POST /snap')).toHaveLength(2);
+    expect(screen.queryByText('Réessayer')).not.toBeOnTheScreen();
+  });
+
   it('warns of an alpine section', async () => {
     const { fakeApi } = await openPlanner();
     const points = [SOUTH_WEST, NORTH_EAST];

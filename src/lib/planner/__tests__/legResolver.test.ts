@@ -1,3 +1,4 @@
+import type { ApiErrorCode } from '@/lib/api/errors';
 import {
   buildDraft,
   buildSnappedPlan,
@@ -144,5 +145,53 @@ describe('startLegResolver', () => {
 
   it('makes no request for a reopened route', () => {
     expect(startFakePlanner(buildDraft({ plan: buildSnappedPlan() })).pendingRequests).toEqual([]);
+  });
+});
+
+describe('the retrySnaps edit', () => {
+  async function drawFailedLeg(errorCode: ApiErrorCode) {
+    const fakePlanner = startFakePlanner();
+    await fakePlanner.appendWaypoints(SOUTH_WEST, NORTH_WEST);
+    await fakePlanner.settleRequest(0, errorCode);
+    await fakePlanner.settleRequest();
+    return fakePlanner;
+  }
+
+  it('snaps a leg whose request got no answer', async () => {
+    const { planner, settleRequest, getPlan } = await drawFailedLeg('network_error');
+
+    planner.editPlan({ type: 'retrySnaps' });
+    await settleRequest();
+
+    expect(getPlan().legs).toMatchObject([{ isSnapped: true, canRetrySnap: false }]);
+  });
+
+  it('skips a leg that the server refused', async () => {
+    const { planner, pendingRequests } = await drawFailedLeg('snap_no_connection');
+
+    planner.editPlan({ type: 'retrySnaps' });
+
+    expect(pendingRequests).toEqual([]);
+  });
+
+  it('skips a leg that was drawn straight', async () => {
+    const { planner, appendWaypoints, getPlan } = await drawFailedLeg('network_error');
+    planner.setSnapEnabled(false);
+    await appendWaypoints(NORTH_EAST);
+    planner.setSnapEnabled(true);
+
+    planner.editPlan({ type: 'retrySnaps' });
+
+    expect(getPlan().legs.map((leg) => leg.status)).toEqual(['awaitingSnap', 'awaitingElevation']);
+  });
+
+  it('keeps the points and their elevations when it fails too', async () => {
+    const { planner, settleRequest, getPlan } = await drawFailedLeg('network_error');
+    const points = getPlan().legs[0]?.points;
+
+    planner.editPlan({ type: 'retrySnaps' });
+    await settleRequest(0, 'service_unavailable');
+
+    expect(getPlan().legs).toMatchObject([{ status: 'resolved', canRetrySnap: true, points }]);
   });
 });

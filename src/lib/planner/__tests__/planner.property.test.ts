@@ -26,7 +26,7 @@ const editArbitrary: fc.Arbitrary<PlanEdit> = fc.oneof(
   fc.record({ type: fc.constant('split'), legIndex: indexArbitrary }),
   fc.record({ type: fc.constant('delete'), index: indexArbitrary }),
   fc.record({ type: fc.constant('reorder'), fromIndex: indexArbitrary, toIndex: indexArbitrary }),
-  fc.record({ type: fc.constantFrom('closeLoop', 'outAndBack', 'reverse', 'clear') }),
+  fc.record({ type: fc.constantFrom('closeLoop', 'outAndBack', 'reverse', 'retrySnaps', 'clear') }),
 );
 const editStepArbitrary = fc.record({ edit: editArbitrary, isSnapEnabled: fc.boolean() });
 
@@ -60,7 +60,9 @@ it('restores every state of any sequence of edits with undo, then with redo', ()
 it('keeps legs attached to their waypoints in every undo step, whatever the order of responses', async () => {
   const responseArbitrary = fc.record({
     requestIndex: fc.nat(3),
-    errorCode: fc.option(fc.constant('snap_no_connection'), { nil: undefined }),
+    errorCode: fc.option(fc.constantFrom('snap_no_connection', 'network_error'), {
+      nil: undefined,
+    }),
   });
   const stepsArbitrary = fc.array(
     fc.oneof(

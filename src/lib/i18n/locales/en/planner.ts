@@ -44,6 +44,8 @@ export const planner: typeof french = {
     clear: 'Clear all',
   },
   straightLeg: {
+    retryable_one: '{{count}} leg could not follow trails.',
+    retryable_other: '{{count}} legs could not follow trails.',
     offline: 'You are offline: new legs stay straight.',
     network_error: 'Could not connect: this leg stays straight.',
     snap_no_way_nearby: 'No trail near one of the two points: this leg stays straight.',

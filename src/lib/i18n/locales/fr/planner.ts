@@ -45,6 +45,8 @@ export const planner = {
     clear: 'Tout effacer',
   },
   straightLeg: {
+    retryable_one: '{{count}} tronçon n’a pas pu suivre les sentiers.',
+    retryable_other: '{{count}} tronçons n’ont pas pu suivre les sentiers.',
     offline: 'Hors ligne : les nouveaux tronçons restent en ligne droite.',
     network_error: 'Connexion impossible : ce tronçon reste en ligne droite.',
     snap_no_way_nearby:
