@@ -20,6 +20,7 @@ from lacet.map_data.commands import map_data_cli
 from lacet.media.views import blueprint as media_blueprint
 from lacet.openapi import configure_openapi
 from lacet.places.views import blueprint as places_blueprint
+from lacet.request import ApiRequest
 from lacet.routes.views import blueprint as routes_blueprint
 from lacet.settings import Settings
 from lacet.sharing.association import blueprint as association_blueprint
@@ -54,6 +55,7 @@ class LacetApi(APIFlask):
     """The endpoints alone, with no settings or services: enough to derive the OpenAPI document."""
 
     json_provider_class = OrjsonProvider
+    request_class = ApiRequest
 
     def __init__(self) -> None:
         super().__init__(

@@ -14,6 +14,7 @@ from lacet.media.models import Media, MediaKind
 from lacet.media.sanitizing import sanitize_upload
 from lacet.media.storage import delete_file, write_file
 from lacet.settings import get_settings
+from lacet.threads import run_in_native_thread
 
 KEY_SIZE_BYTES = 16
 FILE_EXTENSIONS = {MediaKind.PHOTO: "jpg", MediaKind.GPX: "gpx"}
@@ -21,7 +22,7 @@ FILE_EXTENSIONS = {MediaKind.PHOTO: "jpg", MediaKind.GPX: "gpx"}
 
 def store_upload(owner_id: UUID, content: bytes) -> str:
     """Commit a photo or a GPX file, and return its key."""
-    upload = sanitize_upload(content)
+    upload = run_in_native_thread(lambda: sanitize_upload(content))
     media = Media(
         key=f"{secrets.token_hex(KEY_SIZE_BYTES)}.{FILE_EXTENSIONS[upload.kind]}",
         owner_id=owner_id,

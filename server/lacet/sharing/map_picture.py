@@ -1,7 +1,7 @@
 """Draws a track over the base map, for the share page and for link previews."""
 
 import math
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
@@ -15,7 +15,8 @@ from lacet.sharing.fonts import FONT_PATHS
 from lacet.sharing.formatting import format_distance
 from lacet.sharing.scales import compute_round_step
 from lacet.sharing.viewport import PictureSize, Pixel, Viewport, fit_viewport
-from lacet.tiles.source import TileSource, TileSourceError
+from lacet.threads import run_in_native_thread
+from lacet.tiles.source import TileIndex, TileSource, TileSourceError
 
 logger = structlog.stdlib.get_logger(__name__)
 
@@ -49,22 +50,13 @@ def render_map_picture(
 ) -> bytes:
     """Return a JPEG. Its background is plain where `tile_source` has no tile or fails."""
     viewport = fit_viewport(compute_bbox(points), size)
-    picture = Image.new("RGB", size, BACKGROUND_COLOR)
     try:
-        _paste_tiles(picture, viewport, tile_source)
+        tile_images = _fetch_tile_images(viewport.list_tiles(), tile_source)
     except (TileSourceError, OSError) as error:
         logger.warning("map_picture_tiles_failed", error=str(error))
-
-    overlay = Image.new("RGBA", (size.width * SUPERSAMPLING, size.height * SUPERSAMPLING))
-    draw = ImageDraw.Draw(overlay)
-    _draw_track(draw, viewport, points)
-    _draw_legend(draw, viewport, tile_source.metadata.attribution)
-    overlay = overlay.reduce(SUPERSAMPLING)
-    picture.paste(overlay, mask=overlay)
-
-    buffer = BytesIO()
-    picture.save(buffer, "JPEG", quality=JPEG_QUALITY, progressive=True)
-    return buffer.getvalue()
+        tile_images = {}
+    attribution = tile_source.metadata.attribution
+    return run_in_native_thread(lambda: _draw_picture(viewport, tile_images, points, attribution))
 
 
 def project_track(viewport: Viewport, points: Sequence[TrackPoint]) -> list[list[Pixel]]:
@@ -84,15 +76,40 @@ def project_track(viewport: Viewport, points: Sequence[TrackPoint]) -> list[list
     ]
 
 
-def _paste_tiles(picture: Image.Image, viewport: Viewport, tile_source: TileSource) -> None:
-    indexes = viewport.list_tiles()
+def _fetch_tile_images(
+    indexes: Sequence[TileIndex], tile_source: TileSource
+) -> dict[TileIndex, Image.Image]:
     with ThreadPoolExecutor() as executor:
         tiles = list(executor.map(tile_source.fetch_tile, indexes))
-    tile_size = viewport.tile_size_px, viewport.tile_size_px
-    for index, tile in zip(indexes, tiles, strict=True):
-        if tile is not None:
-            image = Image.open(BytesIO(tile.content)).convert("RGBA").resize(tile_size)
-            picture.paste(image, viewport.get_tile_origin(index), mask=image)
+    return {
+        index: Image.open(BytesIO(tile.content)).convert("RGBA")
+        for index, tile in zip(indexes, tiles, strict=True)
+        if tile is not None
+    }
+
+
+def _draw_picture(
+    viewport: Viewport,
+    tile_images: Mapping[TileIndex, Image.Image],
+    points: Sequence[TrackPoint],
+    attribution: str,
+) -> bytes:
+    size = viewport.size
+    picture = Image.new("RGB", size, BACKGROUND_COLOR)
+    for index, tile_image in tile_images.items():
+        image = tile_image.resize((viewport.tile_size_px, viewport.tile_size_px))
+        picture.paste(image, viewport.get_tile_origin(index), mask=image)
+
+    overlay = Image.new("RGBA", (size.width * SUPERSAMPLING, size.height * SUPERSAMPLING))
+    draw = ImageDraw.Draw(overlay)
+    _draw_track(draw, viewport, points)
+    _draw_legend(draw, viewport, attribution)
+    overlay = overlay.reduce(SUPERSAMPLING)
+    picture.paste(overlay, mask=overlay)
+
+    buffer = BytesIO()
+    picture.save(buffer, "JPEG", quality=JPEG_QUALITY, progressive=True)
+    return buffer.getvalue()
 
 
 def _draw_track(

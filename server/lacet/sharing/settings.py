@@ -13,5 +13,6 @@ class SharingSettings(BaseSettings):
     ios_app_id: str | None = None
     android_package: str | None = None
     android_certificate_fingerprints: list[CertificateFingerprint] = []
-    # Per client address: a picture is rendered at each request, and needs no account.
+    # Per client address, since a link needs no account. A picture is rendered at each request.
+    share_link_rate_limit: RateLimit = "600/minute"
     share_picture_rate_limit: RateLimit = "60/minute"

@@ -48,9 +48,16 @@ SHARE_LINK_HEADERS = {
 }
 
 
+@blueprint.before_request
+def enforce_share_link_rate_limit() -> None:
+    if _has_share_token():
+        rate_limit = get_settings().share_link_rate_limit
+        enforce_rate_limit("share-link", get_client_network(), rate_limit, fail_open=True)
+
+
 @blueprint.after_request
 def add_share_link_headers(response: Response) -> Response:
-    if "token" in (request.view_args or {}):
+    if _has_share_token():
         response.headers.update(SHARE_LINK_HEADERS)
     return response
 
@@ -113,3 +120,7 @@ def get_font(name: str) -> Response:
     if name not in FONT_PATHS:
         abort(HTTPStatus.NOT_FOUND)
     return send_file(FONT_PATHS[name], "font/ttf", max_age=FONT_CACHE_LIFETIME_S)
+
+
+def _has_share_token() -> bool:
+    return "token" in (request.view_args or {})

@@ -67,6 +67,19 @@ def test_100_mb_body_is_refused_before_it_is_sent(server: Server) -> None:
         assert (response.status, response.headers["Connection"]) == (413, "close")
 
 
+@pytest.mark.parametrize(("size_bytes", "expected_status"), [(100, 400), (20_000, 413)])
+def test_chunked_body_is_refused_for_its_size_only_above_the_limit(
+    server: Server, size_bytes: int, expected_status: int
+) -> None:
+    chunks = iter([b"x" * size_bytes])
+
+    response = server.client.post(
+        "/auth/email-codes", content=chunks, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == expected_status
+
+
 def test_invalid_request_is_logged_without_client_address(server: Server) -> None:
     server.client.get(f"/s/{'a' * 5000}")
 

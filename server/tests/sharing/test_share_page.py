@@ -138,3 +138,13 @@ def test_gpx_downloads_under_a_safe_file_name(
     response = open_link(client, device.create_route(name=name, visibility="link"), "/route.gpx")
 
     assert response.headers["Content-Disposition"] == f"attachment; filename={expected_file_name}"
+
+
+@pytest.mark.parametrize("path", ["/shared/{token}", "/s/{token}", "/s/{token}/route.gpx"])
+def test_link_is_rate_limited(create_test_app: AppFactory, user: User, path: str) -> None:
+    client = create_test_app(share_link_rate_limit="1/hour").test_client()
+    token = create_device(client, user).create_route(visibility="link")["shareToken"]
+
+    statuses = [client.get(path.format(token=token)).status_code for _ in range(2)]
+
+    assert statuses == [200, 429]
