@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '@/lib/account/useCurrentUser';
-import { useIsOnline } from '@/lib/network/useIsOnline';
 import type { Visibility } from '@/lib/routes/types';
 
 import { ProfileSheet } from './ProfileSheet';
@@ -11,15 +10,11 @@ import { ProfileSheet } from './ProfileSheet';
 export function useRequireDisplayName() {
   const { t } = useTranslation('profile');
   const user = useCurrentUser();
-  const isOnline = useIsOnline();
   const [request, setRequest] = useState<{ resolve: (isSaved: boolean) => void } | null>(null);
 
-  /**
-   * Resolves to false when the user declines. A name cannot be saved offline, so sharing then
-   * goes ahead without one and the question comes at the next share.
-   */
+  /** Resolves to false when the user declines. */
   async function requireDisplayName(visibility: Visibility): Promise<boolean> {
-    if (visibility === 'private' || user?.displayName !== null || !isOnline) return true;
+    if (visibility === 'private' || user?.displayName !== null) return true;
     return new Promise((resolve) => setRequest({ resolve }));
   }
 

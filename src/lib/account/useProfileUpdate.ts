@@ -9,6 +9,7 @@ export function useProfileUpdate() {
 
   return useMutation({
     async mutationFn({ displayName, photoUri }: ProfileFormValues) {
+      if (photoUri === undefined) return account.updateProfile({ displayName });
       const photoKey =
         photoUri && (await media.uploadFile(await media.importFile(photoUri, 'photo')));
       await account.updateProfile({ displayName, photoKey });

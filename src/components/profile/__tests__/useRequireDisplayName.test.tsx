@@ -40,7 +40,7 @@ async function startSharing({
   return onResult;
 }
 
-it.each<ShareOptions>([{ displayName: 'Camille' }, { visibility: 'private' }, { isOnline: false }])(
+it.each<ShareOptions>([{ displayName: 'Camille' }, { visibility: 'private' }])(
   'resolves to true without asking for %j',
   async (options) => {
     expect(await startSharing(options)).toHaveBeenCalledWith(true);
@@ -53,14 +53,17 @@ it('suggests no name from the email address', async () => {
   expect(screen.getByLabelText('Prénom ou pseudo')).toHaveDisplayValue('');
 });
 
-it('resolves to true once a name is saved', async () => {
-  const onResult = await startSharing();
+it.each([true, false])(
+  'resolves to true once a name is saved, with isOnline %s',
+  async (isOnline) => {
+    const onResult = await startSharing({ isOnline });
 
-  await userEvent.paste(screen.getByLabelText('Prénom ou pseudo'), 'Dominique');
-  await pressControl('Enregistrer');
+    await userEvent.paste(screen.getByLabelText('Prénom ou pseudo'), 'Dominique');
+    await pressControl('Enregistrer');
 
-  await waitFor(() => expect(onResult).toHaveBeenCalledWith(true));
-});
+    await waitFor(() => expect(onResult).toHaveBeenCalledWith(true));
+  },
+);
 
 it('resolves to false when the sheet is closed', async () => {
   const onResult = await startSharing();

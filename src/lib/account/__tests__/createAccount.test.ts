@@ -63,6 +63,47 @@ describe('units', () => {
   });
 });
 
+describe('a display name chosen offline', () => {
+  async function chooseNameOffline() {
+    const context = await chooseImperialOffline();
+    await context.account.updateProfile({ displayName: 'Dominique' });
+    context.platform.setOnline(true);
+    return context;
+  }
+
+  it('applies at once', async () => {
+    const { session } = await chooseNameOffline();
+
+    expect(session.store.getState()).toMatchObject({ user: { displayName: 'Dominique' } });
+  });
+
+  it('is uploaded after a restart, with the other pending changes', async () => {
+    const { account, api } = await createTestContext((await chooseNameOffline()).platform);
+
+    await account.refreshUser();
+
+    expect(await fetchUser(api)).toMatchObject({ displayName: 'Dominique', units: 'imperial' });
+  });
+
+  it('does not overwrite a name saved online since', async () => {
+    const { account, api } = await chooseNameOffline();
+    await account.updateProfile({ displayName: 'Alex' });
+
+    await account.refreshUser();
+
+    expect((await fetchUser(api)).displayName).toBe('Alex');
+  });
+
+  it('reverts when the server refuses it', async () => {
+    const { account, fakeApi, session } = await chooseNameOffline();
+    fakeApi.failNextRequest('PATCH /account', 'validation_failed');
+
+    await account.refreshUser();
+
+    expect(session.store.getState()).toMatchObject({ user: { displayName: 'Camille' } });
+  });
+});
+
 describe('signOut', () => {
   it('revokes the token', async () => {
     const { account, fakeApi } = await createTestContext();
