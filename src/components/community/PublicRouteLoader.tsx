@@ -7,12 +7,13 @@ import { RouteUnavailableScreen } from '@/components/routeDetail/RouteUnavailabl
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, hasErrorCode } from '@/lib/api/errors';
 import {
   usePublicRoute,
   type PublicRoute,
   type PublicRouteParams,
 } from '@/lib/community/usePublicRoute';
+import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
 import { useIsOnline } from '@/lib/network/useIsOnline';
 
 interface PublicRouteLoaderProps {
@@ -35,9 +36,15 @@ export function PublicRouteLoader({
   children,
 }: PublicRouteLoaderProps) {
   const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
   const { data: route, error, isFetching, refetch } = usePublicRoute(params);
 
-  if (isClientError(error)) return <RouteUnavailableScreen message={unavailableMessage} />;
+  if (isClientError(error)) {
+    const message = hasErrorCode(error, 'rate_limited')
+      ? getErrorMessage(error)
+      : unavailableMessage;
+    return <RouteUnavailableScreen message={message} />;
+  }
   if (route) return children(route);
   if (!isOnline) return <OfflineScreen />;
   if (isFetching || !error) return <RouteSkeletonScreen />;

@@ -205,6 +205,14 @@ describe('a link, signed out', () => {
     },
   );
 
+  it('names a rate limit as the cause', async () => {
+    platform.fakeApi.failNextRequest('GET /shared/:token', 'rate_limited');
+
+    await openLinkSignedOut();
+
+    expect(await screen.findByText(/^Trop de/)).toBeOnTheScreen();
+  });
+
   it.each(['internal_error', 'lostRequest'] as const)(
     'can be retried after %s',
     async (failure) => {
