@@ -70,7 +70,7 @@ test('dragging the distance slider filters the list', async ({ page, account }) 
   await expect(getRouteCard(page, 'Chalets de l’Alpe')).toBeAttached();
 
   await page.getByRole('button', { name: 'Distance' }).click();
-  const thumb = await page.getByRole('slider', { name: 'min' }).boundingBox();
+  const thumb = await page.getByLabel('min', { exact: true }).boundingBox();
   if (!thumb) throw new Error('The minimum thumb has no bounding box');
   await page.mouse.move(thumb.x + thumb.width * 0.75, thumb.y + thumb.height / 2);
   await page.mouse.down();

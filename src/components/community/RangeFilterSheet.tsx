@@ -1,4 +1,3 @@
-import { RangeSlider } from '@react-native-assets/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Text } from '@/components/ui/Text';
-import { useSliderAppearance } from '@/components/ui/useSliderAppearance';
 import {
   FULL_RANGE,
   isSameRange,
@@ -16,8 +14,8 @@ import {
   type StopRange,
 } from '@/lib/community/searchFilters';
 import { spacing } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
 
+import { RangeFilterSlider } from './RangeFilterSlider';
 import { useFormatRange } from './useFormatRange';
 
 interface RangeFilterSheetProps {
@@ -28,8 +26,6 @@ interface RangeFilterSheetProps {
 }
 
 export function RangeFilterSheet({ name, initialRange, onChange, onClose }: RangeFilterSheetProps) {
-  const sliderAppearance = useSliderAppearance();
-  const { colors } = useTheme();
   const { t } = useTranslation('community');
   const formatRange = useFormatRange();
   const [range, setRange] = useState(initialRange);
@@ -60,19 +56,10 @@ export function RangeFilterSheet({ name, initialRange, onChange, onClose }: Rang
       footer={footer}
       onClose={onClose}
     >
-      <Text aria-live="polite" variant="figureLarge" color="accentText" align="center">
+      <Text variant="figureLarge" color="accentText" align="center">
         {describeRange(range)}
       </Text>
-      <RangeSlider
-        {...sliderAppearance}
-        range={range}
-        minimumValue={FULL_RANGE[0]}
-        maximumValue={FULL_RANGE[1]}
-        step={1}
-        onValueChange={setRange}
-        inboundColor={colors.accent}
-        outboundColor={colors.border}
-      />
+      <RangeFilterSlider range={range} description={describeRange(range)} onChange={setRange} />
       <View style={styles.row}>
         {RANGE_PRESETS[name].map((preset) => (
           <View key={preset.join()} style={styles.cell}>

@@ -68,6 +68,17 @@ export function getRangeBounds(name: RangeName, [minIndex, maxIndex]: StopRange,
   return { min: stops[minIndex] ?? undefined, max: stops[maxIndex] ?? undefined };
 }
 
+/** Keeps `bound` within `FULL_RANGE`, and at least one stop from the other bound. */
+export function moveRangeBound(
+  [minIndex, maxIndex]: StopRange,
+  bound: 'min' | 'max',
+  stopCount: number,
+): StopRange {
+  return bound === 'min'
+    ? [Math.max(FULL_RANGE[0], Math.min(minIndex + stopCount, maxIndex - 1)), maxIndex]
+    : [minIndex, Math.min(FULL_RANGE[1], Math.max(maxIndex + stopCount, minIndex + 1))];
+}
+
 export function isSameRange(first: StopRange, second: StopRange): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }

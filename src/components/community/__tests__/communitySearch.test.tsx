@@ -136,7 +136,7 @@ describe('filters', () => {
     await pressControl('Distance');
     await act(() => context.preferences.update({ units: 'imperial' }));
 
-    fireEvent(screen.getByLabelText('min'), 'accessibilityAction', {
+    fireEvent(screen.getByLabelText('Minimum'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
     await pressControl('Appliquer');
@@ -144,6 +144,15 @@ describe('filters', () => {
     expect(
       await screen.findByRole('button', { name: /^Distance\s: 1\smi et plus/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('give screen readers the slider’s range in words', async () => {
+    await openCommunity(context);
+    await pressControl('Distance');
+
+    await pressControl(/^5 à 10\skm/, 'radio');
+
+    expect(screen.getByLabelText('Maximum')).toHaveAccessibilityValue({ text: /^5 à 10\skm$/ });
   });
 
   it('can be cleared when nothing matches', async () => {

@@ -17,6 +17,7 @@ export const community: typeof french = {
     active: '{{name}}: {{value}}',
     hints: { distance: 'Total length of the route', climb: 'Total of its ascents' },
     unbounded: { distance: 'Any distance', climb: 'Any climb' },
+    bounds: { min: 'Minimum', max: 'Maximum' },
     upTo: 'Up to {{max}}',
     atLeast: '{{min}} or more',
     between: '{{min}} to {{max}}',

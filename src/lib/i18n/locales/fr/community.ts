@@ -15,6 +15,7 @@ export const community = {
     active: '{{name}} : {{value}}',
     hints: { distance: 'Longueur totale du parcours', climb: 'Total des montées' },
     unbounded: { distance: 'Toutes les distances', climb: 'Tous les dénivelés' },
+    bounds: { min: 'Minimum', max: 'Maximum' },
     upTo: 'Jusqu’à {{max}}',
     atLeast: '{{min}} et plus',
     between: '{{min}} à {{max}}',
