@@ -134,6 +134,21 @@ test('fills the elevations of a route drawn offline before uploading it', async 
   await expect.poll(async () => (await listRoutes(account))[0]?.climbM).toBeGreaterThan(500);
 });
 
+test('snaps the legs drawn offline once the network returns', async ({ page, account }) => {
+  await openApp(page, account, '/planner');
+  await expectWaypointCount(page, 0);
+  await setAirplaneMode(page, true);
+  await drawRoute(page);
+  await setAirplaneMode(page, false);
+
+  await getButton(page, /2 tronçons n’ont pas pu suivre les sentiers/).click();
+  await saveRoute(page, 'Par les sentiers');
+
+  await expect
+    .poll(async () => (await listRoutes(account))[0]?.waypoints.map(({ snapped }) => snapped))
+    .toEqual([false, true, true]);
+});
+
 test('moves a marker along the line while the profile is scrubbed', async ({ page, account }) => {
   await openApp(page, account, '/planner');
   await drawRoute(page);

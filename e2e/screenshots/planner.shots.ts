@@ -52,6 +52,10 @@ test('planner on an activity', async ({ page, account, saveScreenshot }) => {
   await tapMap(page, { lat: 45.211, lon: 6.118 });
   await saveScreenshot('planner-offline');
 
+  await setAirplaneMode(page, false);
+  await expect(getButton(page, /n’a pas pu suivre les sentiers/)).toBeVisible();
+  await saveScreenshot('planner-retry');
+
   await getButton(page, 'Quitter le tracé').click();
   await saveScreenshot('planner-leave');
 });

@@ -1,4 +1,5 @@
 import { openApp, setAirplaneMode } from '../support/device';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { pickGpxFile } from '../support/gpx';
 import { waitForMapIdle } from '../support/map';
@@ -69,6 +70,26 @@ test('long name and no elevation', async ({ page, account, saveScreenshot }) => 
   await page.goto(`/routes/${route.ownerId}`);
   await expect(page.getByText('Parcours indisponible')).toBeVisible();
   await saveScreenshot('route-unavailable');
+});
+
+test('alpine route', async ({ page, account, saveScreenshot }) => {
+  const points = await readDemoTrack('sommet-des-vernes');
+  const waypoints = points
+    .map(({ lat, lon }, index) => ({ index, lat, lon, snapped: true, hasAlpineSection: true }))
+    .slice(-1);
+  const route = await createRoute(account, {
+    name: 'Sommet des Vernes',
+    visibility: 'link',
+    points,
+    waypoints,
+  });
+  await openApp(page, account, `/routes/${route.id}`);
+  await waitForMapIdle(page);
+  await saveScreenshot('route-detail-alpine');
+
+  await page.goto(`${API_URL}/s/${route.shareToken}`);
+  await page.getByText('Passage alpin').scrollIntoViewIfNeeded();
+  await saveScreenshot('share-page');
 });
 
 test('import', async ({ page, account, saveScreenshot }) => {

@@ -3,6 +3,7 @@ import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 
 import { computeBbox } from '@/lib/geo/bbox';
 import type { Point } from '@/lib/map/mercator';
+import { STYLE_PATH } from '@/lib/map/tileSourceApi';
 import type { Coordinate } from '@/lib/routes/types';
 import { listGeometryCoordinates } from '@test/support/listGeometryCoordinates';
 
@@ -22,8 +23,16 @@ async function getMap(page: Page): Promise<JSHandle<MapLibreMap>> {
   return container.evaluateHandle((element: Required<MapContainer>) => element.maplibreMap);
 }
 
+/** A new device shows a plain map, and replaces it when the tile source arrives. */
+async function waitForStyleResponses(page: Page): Promise<void> {
+  const requests = (await page.requests()).filter((request) => request.url().endsWith(STYLE_PATH));
+  await Promise.all(requests.map((request) => request.response()));
+}
+
 /** Waits until tiles are drawn and the camera is the same on two consecutive checks. */
 export async function waitForMapIdle(page: Page): Promise<void> {
+  await getMap(page);
+  await waitForStyleResponses(page);
   let previousBounds: string | null = null;
   await expect
     .poll(

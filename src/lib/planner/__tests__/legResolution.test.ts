@@ -69,7 +69,9 @@ describe('applySnapFailure', () => {
       { ...SNAP_OPTIONS, sport: 'bike' },
     );
 
-    const plan = reversedPlan.legs.map((leg) => leg.id).reduce(applySnapFailure, reversedPlan);
+    const plan = reversedPlan.legs
+      .map((leg) => leg.id)
+      .reduce((current, legId) => applySnapFailure(current, legId, 'network_error'), reversedPlan);
 
     expect(getPlanPoints(plan)).toEqual(getPlanPoints(snappedPlan).reverse());
     expect(plan.legs.map((leg) => leg.status)).toEqual(['resolved', 'resolved']);
