@@ -1,4 +1,4 @@
-import { computeDestination } from '@/lib/geo/bearing';
+import { computeDestination } from '@test/support/computeDestination';
 
 import { openApp } from './support/device';
 import { expect, test } from './support/fixtures';

@@ -1,5 +1,5 @@
-import { computeDestination } from '@/lib/geo/bearing';
 import type { Coordinate, TrackPoint } from '@/lib/routes/types';
+import { computeDestination } from '@test/support/computeDestination';
 
 export const TRACK_ORIGIN: Coordinate = { lat: 45, lon: 6 };
 

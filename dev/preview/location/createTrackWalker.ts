@@ -1,9 +1,10 @@
-import { computeBearingDeg, computeDestination } from '@/lib/geo/bearing';
+import { computeBearingDeg } from '@/lib/geo/bearing';
 import { computeCumulativeDistancesM } from '@/lib/geo/distance';
 import { getPointAtDistance } from '@/lib/geo/interpolation';
 import { createRouteIndex } from '@/lib/guidance/routeIndex';
 import type { Coordinate, TrackPoint } from '@/lib/routes/types';
 import type { LocationFix } from '@/platform/location';
+import { computeDestination } from '@test/support/computeDestination';
 
 const COURSE_WINDOW_M = 15;
 const DEFAULT_ALTITUDE_M = 800;

@@ -1,4 +1,3 @@
-import { computeDestination } from '@/lib/geo/bearing';
 import { computeCumulativeDistancesM } from '@/lib/geo/distance';
 import { getPointAtDistance } from '@/lib/geo/interpolation';
 import { reverseTrack } from '@/lib/geo/segments';
@@ -10,6 +9,7 @@ import {
   buildStraightTrack,
   buildTrackFromOffsets,
 } from '@test/builders/trackBuilders';
+import { computeDestination } from '@test/support/computeDestination';
 
 import { createRouteIndex } from '../routeIndex';
 import {
