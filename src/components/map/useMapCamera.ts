@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from 'react';
+import { useStore } from 'zustand';
 
 import type { MapFrame } from '@/lib/map/camera';
 import {
@@ -26,13 +27,11 @@ export interface CameraProps {
 
 export function useMapCamera({ ref, fitBbox, initialCamera }: CameraProps, frame: MapFrame) {
   const { basemap, mapPosition } = useUserServices();
+  const defaultCamera = useStore(basemap.store, (state) => state.tileSource?.defaultCamera);
 
   function getInitialTarget(): CameraTarget {
     if (fitBbox) return { type: 'bbox', bbox: fitBbox };
-    const camera =
-      initialCamera ??
-      mapPosition.store.getState().camera ??
-      basemap.store.getState().tileSource?.defaultCamera;
+    const camera = initialCamera ?? mapPosition.store.getState().camera ?? defaultCamera;
     return camera ? { type: 'center', ...camera } : FALLBACK_TARGET;
   }
 
@@ -61,15 +60,11 @@ export function useMapCamera({ ref, fitBbox, initialCamera }: CameraProps, frame
   useEffect(() => applyFitBbox(), [fitBboxKey]);
 
   // On first use, the server's default camera can arrive after the map has opened.
-  useEffect(
-    () =>
-      basemap.store.subscribe(({ tileSource }) => {
-        if (tileSource && controller.getTarget() === FALLBACK_TARGET) {
-          controller.setTarget({ type: 'center', ...tileSource.defaultCamera });
-        }
-      }),
-    [basemap, controller],
-  );
+  useEffect(() => {
+    if (defaultCamera && controller.getTarget() === FALLBACK_TARGET) {
+      controller.setTarget({ type: 'center', ...defaultCamera });
+    }
+  }, [controller, defaultCamera]);
 
   return controller;
 }

@@ -8,6 +8,7 @@ import { useCommunityBrowser } from '@/components/community/useCommunityBrowser'
 import { MapScreen } from '@/components/map/MapScreen';
 import { PositionMarker } from '@/components/map/PositionMarker';
 import type { TopoMapHandle } from '@/components/map/useMapCamera';
+import { FALLBACK_TARGET } from '@/lib/map/cameraController';
 import { useIsOnline } from '@/lib/network/useIsOnline';
 
 /** Shows a valley while the first results load. */
@@ -19,11 +20,12 @@ export default function CommunityScreen() {
   const browser = useCommunityBrowser(mapRef);
   const { place, hasMapMoved } = browser;
   const [selectedRoute] = browser.listedRoutes;
+  const isPlaceKnown = place.center !== FALLBACK_TARGET.center;
 
   return (
     <MapScreen
       ref={mapRef}
-      initialCamera={{ center: place.center, zoom: INITIAL_ZOOM }}
+      initialCamera={isPlaceKnown ? { center: place.center, zoom: INITIAL_ZOOM } : undefined}
       fitBbox={browser.fitBbox}
       onUserMove={browser.handleUserMove}
       topControls={

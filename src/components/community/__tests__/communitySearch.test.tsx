@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFix } from '@test/builders/fixBuilders';
+import { buildTileStyle } from '@test/builders/mapBuilders';
 import { buildCoordinate, buildStraightTrack, TRACK_ORIGIN } from '@test/builders/trackBuilders';
 import { getMapCamera, panMap } from '@test/fakes/fakeMap';
-import type { TestContext } from '@test/support/createTestContext';
+import { createTestContext, type TestContext } from '@test/support/createTestContext';
 import { pressControl } from '@test/support/pressControl';
 
 import {
@@ -43,6 +44,19 @@ describe('place', () => {
     await openCommunity(context);
 
     await expectListedNames(['Lac']);
+  });
+
+  it('is shown on the map when the server’s default arrives after the screen opened', async () => {
+    const newContext = await createTestContext();
+    const style = newContext.fakeApi.holdNextResponse('GET /tiles/style.json');
+    newContext.fakeApi.holdNextResponse('GET /community');
+    await openCommunity(newContext);
+    newContext.fakeApi.holdNextResponse('GET /community');
+
+    style.release();
+
+    await screen.findByText(/Carte de test/);
+    expect(getMapCamera().center.lon).toBeCloseTo(buildTileStyle().center[0]);
   });
 
   it('is chosen by name', async () => {
