@@ -92,8 +92,8 @@ test('profile with a photo and a long name', async ({ page, account, saveScreens
   await page.getByRole('button', { name: 'Modifier mon profil' }).click();
   await saveScreenshot('profile-edit');
 
-  await setAirplaneMode(page, true);
+  await page.route('**/account', (route) => route.abort());
   await page.getByRole('button', { name: 'Enregistrer' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await saveScreenshot('profile-edit-offline');
+  await saveScreenshot('profile-edit-failed');
 });
