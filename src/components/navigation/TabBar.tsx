@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { radii, spacing } from '@/lib/theme/tokens';
+import { maxFontScales, radii, spacing } from '@/lib/theme/tokens';
 
 const TABS = [
   { name: 'index', icon: 'trail-sign' },
@@ -63,7 +63,7 @@ function Tab({ tab: { name, icon }, isActive, onPress }: TabProps) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={maxFontScales.control}
       >
         {t(`tabs.${name}`)}
       </Text>

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Switch } from '@/components/ui/Switch';
 import type { Planner } from '@/lib/planner/planner';
-import { mapColors, radii, shadows, sizes, spacing } from '@/lib/theme/tokens';
+import { mapColors, maxFontScales, radii, shadows, sizes, spacing } from '@/lib/theme/tokens';
 
 /** The delete button replaces the switch while a waypoint is selected, within a thumb's reach. */
 export function PlannerBottomControls({ planner }: { planner: Planner }) {
@@ -24,6 +24,7 @@ export function PlannerBottomControls({ planner }: { planner: Planner }) {
         <Switch
           label={t('followTrails')}
           labelColor={mapColors.onControl}
+          maxFontScale={maxFontScales.control}
           value={isSnapEnabled}
           onChange={planner.setSnapEnabled}
           style={[mapPillStyle, styles.snapSwitch]}

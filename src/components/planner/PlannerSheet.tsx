@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ElevationProfile } from '@/components/elevation/ElevationProfile';
 import { MapSheet } from '@/components/map/MapSheet';
+import { EstimatedDurationStat } from '@/components/routeDetail/EstimatedDurationStat';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Stat, StatRow } from '@/components/ui/Stat';
@@ -25,7 +26,7 @@ interface PlannerSheetProps {
 
 export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps) {
   const { t } = useTranslation(['planner', 'common']);
-  const { formatDistance, formatDuration, formatElevation, formatNumber } = useFormatter();
+  const { formatDistance, formatElevation, formatNumber } = useFormatter();
   const stats = usePlanStats(planner);
   const isShortScreen = useIsShortScreen();
   const profileHeight = isShortScreen ? PROFILE_HEIGHTS.short : PROFILE_HEIGHTS.regular;
@@ -35,7 +36,7 @@ export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps)
       <Stat label={t('common:stats.distance')} value={formatDistance(stats.distanceM)} />
       <Stat label={t('common:stats.climb')} value={formatElevation(stats.climbM)} />
       <Stat label={t('common:stats.descent')} value={formatElevation(stats.descentM)} />
-      <Stat label={t('common:stats.estimatedDuration')} value={formatDuration(stats.durationS)} />
+      <EstimatedDurationStat durationS={stats.durationS} />
     </StatRow>
   );
   const footer = (

@@ -7,7 +7,7 @@ import { joinLabels } from '@/lib/format/joinLabels';
 import { getGpsQuality } from '@/lib/recording/gpsQuality';
 import type { Recording } from '@/lib/recording/recording';
 import { useNowMs } from '@/lib/recording/useNowMs';
-import { mapColors, spacing } from '@/lib/theme/tokens';
+import { mapColors, maxFontScales, spacing } from '@/lib/theme/tokens';
 import type { LocationFix } from '@/platform/location';
 
 import { type DotStatus, StatusDot } from './StatusDot';
@@ -38,7 +38,12 @@ function Pill({ status, label }: { status: DotStatus; label: string }) {
   return (
     <View style={styles.pill}>
       <StatusDot status={status} />
-      <Text variant="label" color={mapColors.onControl} style={styles.label}>
+      <Text
+        variant="label"
+        color={mapColors.onControl}
+        maxFontSizeMultiplier={maxFontScales.control}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

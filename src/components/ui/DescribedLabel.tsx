@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { maxFontScales } from '@/lib/theme/tokens';
 import type { ThemeColor } from '@/lib/theme/useColor';
 
 import { Text } from './Text';
@@ -9,6 +10,7 @@ interface DescribedLabelProps {
   description?: string;
   variant?: 'bodyStrong' | 'title';
   color?: ThemeColor;
+  maxFontScale?: number;
 }
 
 /** A label above its description, taking the free width of a row. */
@@ -17,10 +19,11 @@ export function DescribedLabel({
   description,
   variant = 'bodyStrong',
   color,
+  maxFontScale = maxFontScales.text,
 }: DescribedLabelProps) {
   return (
     <View style={styles.container}>
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
       {description !== undefined && (

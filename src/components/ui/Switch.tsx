@@ -19,11 +19,20 @@ interface SwitchProps {
   value: boolean;
   onChange: (value: boolean) => void;
   labelColor?: ThemeColor;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A labelled row that toggles wherever it is tapped. */
-export function Switch({ label, description, value, onChange, labelColor, style }: SwitchProps) {
+export function Switch({
+  label,
+  description,
+  value,
+  onChange,
+  labelColor,
+  maxFontScale,
+  style,
+}: SwitchProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -40,7 +49,12 @@ export function Switch({ label, description, value, onChange, labelColor, style 
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
-      <DescribedLabel label={label} description={description} color={labelColor} />
+      <DescribedLabel
+        label={label}
+        description={description}
+        color={labelColor}
+        maxFontScale={maxFontScale}
+      />
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>

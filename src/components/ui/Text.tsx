@@ -1,7 +1,9 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, typography, type TextVariant } from '@/lib/theme/tokens';
+import { maxFontScales, typography, type TextVariant } from '@/lib/theme/tokens';
 import { useColor, type ThemeColor } from '@/lib/theme/useColor';
+
+const MIN_DISPLAY_FONT_SIZE = 22;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,10 +13,11 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps) {
   const textColor = useColor(color);
+  const isDisplaySize = typography[variant].fontSize >= MIN_DISPLAY_FONT_SIZE;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isDisplaySize ? maxFontScales.display : maxFontScales.text}
       {...textProps}
       style={[typography[variant], { color: textColor, textAlign: align }, style]}
     />

@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/lib/theme/tokens';
+import { maxFontScales, radii, sizes, spacing, typography } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { FieldError } from './FieldError';
@@ -55,7 +55,7 @@ export function TextField({
           placeholderTextColor={colors.textCaption}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.text}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

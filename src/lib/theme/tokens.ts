@@ -44,8 +44,14 @@ export const fontFamilies = {
   condensedBold: 'BarlowCondensed_700Bold',
 } as const;
 
-/** The largest system text size that the layouts accommodate. */
-export const MAX_FONT_SCALE = 1.5;
+/** How far text follows the system's text size. */
+export const maxFontScales = {
+  text: 1.5,
+  /** Controls that must stay on one line: the tab bar, and the pills over a map. */
+  control: 1.1,
+  /** Titles and figures, which are already large. */
+  display: 1.1,
+} as const;
 
 export const typography = {
   pageTitle: { fontFamily: fontFamilies.condensedBold, fontSize: 36, lineHeight: 40 },
