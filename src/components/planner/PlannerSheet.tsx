@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ElevationProfile } from '@/components/elevation/ElevationProfile';
 import { MapSheet } from '@/components/map/MapSheet';
-import { EstimatedDurationStat } from '@/components/routeDetail/EstimatedDurationStat';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Stat, StatRow } from '@/components/ui/Stat';
@@ -26,7 +25,7 @@ interface PlannerSheetProps {
 
 export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps) {
   const { t } = useTranslation(['planner', 'common']);
-  const { formatDistance, formatElevation, formatNumber } = useFormatter();
+  const { formatDistance, formatDuration, formatElevation, formatNumber } = useFormatter();
   const stats = usePlanStats(planner);
   const isShortScreen = useIsShortScreen();
   const profileHeight = isShortScreen ? PROFILE_HEIGHTS.short : PROFILE_HEIGHTS.regular;
@@ -36,7 +35,11 @@ export function PlannerSheet({ planner, onOpenList, onSave }: PlannerSheetProps)
       <Stat label={t('common:stats.distance')} value={formatDistance(stats.distanceM)} />
       <Stat label={t('common:stats.climb')} value={formatElevation(stats.climbM)} />
       <Stat label={t('common:stats.descent')} value={formatElevation(stats.descentM)} />
-      <EstimatedDurationStat durationS={stats.durationS} />
+      <Stat
+        label={t('common:stats.estimatedDuration')}
+        shortLabel={t('common:stats.duration')}
+        value={formatDuration(stats.durationS)}
+      />
     </StatRow>
   );
   const footer = (

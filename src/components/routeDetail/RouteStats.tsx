@@ -5,8 +5,6 @@ import { useFormatter } from '@/lib/format/useFormatter';
 import { estimateDurationS } from '@/lib/routes/duration';
 import type { RouteSummary } from '@/lib/routes/types';
 
-import { EstimatedDurationStat } from './EstimatedDurationStat';
-
 export function RouteStats({ route }: { route: Omit<RouteSummary, 'name'> }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatElevation } = useFormatter();
@@ -17,11 +15,11 @@ export function RouteStats({ route }: { route: Omit<RouteSummary, 'name'> }) {
       <Stat label={t('stats.distance')} value={formatDistance(route.distanceM)} />
       <Stat label={t('stats.climb')} value={formatElevation(route.climbM)} />
       <Stat label={t('stats.descent')} value={formatElevation(route.descentM)} />
-      {durationS === null ? (
-        <EstimatedDurationStat durationS={estimateDurationS(route)} />
-      ) : (
-        <Stat label={t('stats.duration')} value={formatDuration(durationS)} />
-      )}
+      <Stat
+        label={t(durationS === null ? 'stats.estimatedDuration' : 'stats.duration')}
+        shortLabel={t('stats.duration')}
+        value={formatDuration(durationS ?? estimateDurationS(route))}
+      />
     </StatRow>
   );
 }

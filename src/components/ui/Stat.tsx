@@ -1,8 +1,14 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { Measure } from '@/lib/format/measure';
-import { spacing } from '@/lib/theme/tokens';
+import { maxFontScales, spacing } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
 
@@ -10,13 +16,16 @@ const FIGURE_VARIANTS = { small: 'figureSmall', medium: 'figure', large: 'figure
 
 interface StatProps {
   label: string;
+  /** Shown instead of `label` with large text, so that the stats still share one row. */
+  shortLabel?: string;
   value: Measure | string;
   size?: keyof typeof FIGURE_VARIANTS;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Screen readers announce it as one element: "Distance 11,8 km". */
-export function Stat({ label, value, size = 'medium', style }: StatProps) {
+export function Stat({ label, shortLabel = label, value, size = 'medium', style }: StatProps) {
+  const isTextLarge = useWindowDimensions().fontScale >= maxFontScales.display;
   const measure = typeof value === 'string' ? { value, unit: '', text: value } : value;
 
   return (
@@ -30,7 +39,7 @@ export function Stat({ label, value, size = 'medium', style }: StatProps) {
         )}
       </View>
       <Text variant="caption" color="textCaption">
-        {label}
+        {isTextLarge ? shortLabel : label}
       </Text>
     </View>
   );
